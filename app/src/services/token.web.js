@@ -1,0 +1,7 @@
+const KEY = 'arrival-card/installToken';
+
+export const readToken = async () => localStorage.getItem(KEY);
+
+export const saveToken = async (token) => localStorage.setItem(KEY, token);
+
+export const forgetToken = async () => localStorage.removeItem(KEY);
