@@ -25,6 +25,8 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-media-library', () => require('./mocks/mediaLibrary'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-maps', () => require('./mocks/maps'));
 jest.mock('react-native-webview', () => require('./mocks/webView'));
