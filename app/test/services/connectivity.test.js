@@ -26,9 +26,10 @@ test('follows the network and our server, and asks no other host', async () => {
   await wait(1);
   expect(seen).toEqual([true, false, true]);
 
-  fetch.mockRejectedValueOnce(new Error('Network request failed'));
+  fetch.mockRejectedValue(new Error('Network request failed'));
   await wait(60);
   expect(seen).toEqual([true, false, true, false]);
+  fetch.mockResolvedValue({ ok: true });
   await wait(5);
   expect(seen).toEqual([true, false, true, false, true]);
 
