@@ -1,0 +1,61 @@
+// Imported places stay in the database. A search reads a bounded number, however many there are.
+import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
+import { uniqueBy } from './bundled.js';
+import { keyOf, soundOf } from './words.js';
+
+const SCANNED_PER_TERM = 300;
+const KEPT_PER_TERM = 20;
+const MAX_TERMS = 4;
+const STEM_LETTERS = 3;
+const AFTER_ANY_TEXT = Buffer.from([0xff]);
+
+export const shortHash = (...parts) =>
+  createHash('sha256').update(parts.join('|')).digest('hex').slice(0, 16);
+
+export const fromRow = ({ listing, branch, thai, subdistrict, postcode, words, ...row }) => ({
+  ...row,
+  id: `${listing}-${branch}`,
+  rank: 'hotel',
+  kind: 'hotel',
+  names: [row.name, thai].filter(Boolean),
+  subDistrict: subdistrict,
+  postcodes: postcode ? [postcode] : [],
+});
+
+/** Rows with a word of their name that begins with `start`, and with a word for each of `others`. */
+function rowsStarting(db, start, others) {
+  const from = Buffer.from(start);
+  const listings = db
+    .selectFrom('catalog_terms')
+    .select('listing')
+    .where('term', '>=', from)
+    .where('term', '<', Buffer.concat([from, AFTER_ANY_TEXT]))
+    .orderBy('term')
+    .limit(sql.lit(SCANNED_PER_TERM));
+  return db
+    .selectFrom(listings.as('found'))
+    .innerJoin('catalog_places', 'catalog_places.listing', 'found.listing')
+    .selectAll('catalog_places')
+    .where((eb) => eb.and(others.map((term) => eb('words', 'like', `% ${term}%`))))
+    .limit(sql.lit(KEPT_PER_TERM))
+    .execute();
+}
+
+async function rowsWith(db, key, terms) {
+  const longest = [...terms].sort((a, b) => b.length - a.length).slice(0, MAX_TERMS);
+  const found = await Promise.all([
+    rowsStarting(db, key, []),
+    ...longest.filter((term) => term !== key).map((term) => rowsStarting(db, term, terms)),
+  ]);
+  return uniqueBy(found.flat().map(fromRow), ({ id }) => id);
+}
+
+/** Places that may match. Failing the words as typed, their first letters may get past a typo. */
+export async function importedCandidates(db, words) {
+  const [key, terms] = [keyOf(words), words.map(soundOf)];
+  const exact = await rowsWith(db, key, terms);
+  if (exact.length) return exact;
+  const stemOf = (term) => term.slice(0, Math.max(STEM_LETTERS, Math.floor(term.length / 2)));
+  return rowsWith(db, stemOf(key), terms.map(stemOf));
+}
