@@ -6,7 +6,7 @@ import { makeTemplateSets } from './templates.js';
 
 // Check digits play no part in acceptance: a wrong one must reach the traveller.
 const LOWEST_SCORE = 0.8;
-const SMALLEST_LEAD = 0.008;
+const SMALLEST_LEAD = 0.02;
 
 // Ordinary print first, then blurred print whose characters touch, then faint print.
 const INK_LEVELS = [0.85, 0.72, 0.93];
@@ -17,7 +17,15 @@ const DIGITS = '<0123456789';
 const KINDS = { a: LETTERS, 9: DIGITS, x: LETTERS + DIGITS.slice(1), s: '<FMX' };
 const LAYOUT = ['a'.repeat(44), 'xxxxxxxxx9aaa9999999s9999999xxxxxxxxxxxxxx99'];
 
+// A page that leans away has squat print, and at the wrong height a 0 passes for an O.
+const FIRST_POSES = [0.7, 0.85, 1, 1.15].map((scaleY) => ({ ...PLAIN_POSE, scaleY }));
+
 let templateSets;
+
+function bestOf(choices, scoreOf) {
+  const scores = choices.map(scoreOf);
+  return choices[scores.indexOf(Math.max(...scores))];
+}
 
 /** Finds the size and weight of this passport's print, from a sample of its cells. */
 function calibrate(frame, rows) {
@@ -25,11 +33,10 @@ function calibrate(frame, rows) {
   const sample = [...rows[0].slice(0, 12), ...rows[1].slice(0, 28)].filter((_, i) => i % 3 === 0);
   const fit = (pose, templates) =>
     sample.reduce((sum, cell) => sum + rankCharacters(frame, cell, pose, templates)[0].score, 0);
-  const { pose } = climb(PLAIN_POSE, ['scaleY', 'shiftY', 'scaleX', 'scaleY'], 0.04, (tried) =>
-    fit(tried, templateSets[1]),
-  );
-  const fits = templateSets.map((templates) => fit(pose, templates));
-  return { pose, templates: templateSets[fits.indexOf(Math.max(...fits))] };
+  const fitOfPose = (pose) => fit(pose, templateSets[1]);
+  const axes = ['shiftY', 'scaleY', 'scaleX', 'scaleY'];
+  const { pose } = climb(bestOf(FIRST_POSES, fitOfPose), axes, 0.04, fitOfPose);
+  return { pose, templates: bestOf(templateSets, (templates) => fit(pose, templates)) };
 }
 
 function readGrid(frame, grid) {
