@@ -21,7 +21,7 @@ const ROWS = [
   'Lampang|ลำปาง',
   'Lamphun|ลำพูน',
   'Loei|เลย|Chiang Khan',
-  'Lop Buri|ลพบุรี',
+  'Lop Buri|ลพบุรี|Loburi',
   'Mae Hong Son|แม่ฮ่องสอน|Pai',
   'Maha Sarakham|มหาสารคาม',
   'Mukdahan|มุกดาหาร',

@@ -60,6 +60,8 @@ const worldAirports = lazy(async () => {
   }));
 });
 
+const bundledArrivals = lazy(() => groupBy(bundledServices(), ({ destination }) => destination));
+
 /** `load` runs again only after an import, by whichever process made it. */
 function perRevision(db, load) {
   let cached;
@@ -106,10 +108,13 @@ export function createDirectory(db) {
 
     async searchAirports(query) {
       const [airports, served] = await Promise.all([worldAirports(), origins()]);
-      const flightsFrom = (code) => served.get(code)?.length ?? Number(isThaiAirport(code));
+      const flightsAt = (code) =>
+        isThaiAirport(code)
+          ? 1 + (bundledArrivals().get(code)?.length ?? 0)
+          : (served.get(code)?.length ?? 0);
       const candidates = query ? airports : airports.filter(({ code }) => served.has(code));
       const weightOf = ({ code, name, text }, start) =>
-        flightsFrom(code) +
+        flightsAt(code) +
         (text.startsWith(start) ? 0.5 : 0) +
         (name.includes('International') ? 0.25 : 0);
       return matching(candidates, query, weightOf, MAX_AIRPORTS);

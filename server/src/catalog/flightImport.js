@@ -80,6 +80,7 @@ function readFlight(cells) {
   const origin = readCell(cells, 'origin', field.airport, AIRPORT_FIX);
   const destination = readCell(cells, 'destination', field.airport, AIRPORT_FIX);
   if (!isThaiAirport(destination)) return null;
+  const { since, until, days, date, time } = readSchedule(cells);
   const carrier = number.slice(0, 2);
   const name = readOptionalCell(
     cells,
@@ -88,30 +89,31 @@ function readFlight(cells) {
     'Use up to 100 English letters.',
   );
   return {
-    flight: { number, carrier, origin, destination, ...readSchedule(cells) },
+    flight: { number, carrier, origin, destination, since, until, days, date, time },
     // A column titled "airline" may hold a code rather than a name.
     airline: name?.length > 3 && { code: carrier, name },
   };
 }
 
-async function saveFlights(trx, records, revision) {
-  await trx
-    .insertInto('catalog_flights')
-    .values(records.map(({ flight }) => ({ ...flight, revision })))
-    .onConflict((conflict) => conflict.columns(FLIGHT_KEY).doUpdateSet({ revision }))
-    .execute();
-  const airlines = uniqueBy(
-    records.map(({ airline }) => airline).filter(Boolean),
-    ({ code }) => code,
-  );
-  if (airlines.length === 0) return;
-  await trx
-    .insertInto('catalog_airlines')
-    .values(airlines)
-    .onConflict((conflict) =>
-      conflict.column('code').doUpdateSet((eb) => ({ name: eb.ref('excluded.name') })),
-    )
-    .execute();
+function saveSteps(trx, revision, records) {
+  const airlines = records.map(({ airline }) => airline).filter(Boolean);
+  const upsert = (table, key, column) => (batch) =>
+    trx
+      .insertInto(table)
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict.columns(key).doUpdateSet((eb) => ({ [column]: eb.ref(`excluded.${column}`) })),
+      );
+  return [
+    {
+      items: records.map(({ flight }) => Object.assign(flight, { revision })),
+      toQuery: upsert('catalog_flights', FLIGHT_KEY, 'revision'),
+    },
+    {
+      items: uniqueBy(airlines, ({ code }) => code),
+      toQuery: upsert('catalog_airlines', ['code'], 'name'),
+    },
+  ];
 }
 
 /** Skipped are rows with no flight number or origin, flights to other countries, and repeats. */
@@ -122,6 +124,7 @@ export async function importFlights(db, file, { onProgress } = {}) {
     readRow: readFlight,
   });
   const distinct = uniqueBy(records, ({ flight }) => FLIGHT_KEY.map((key) => flight[key]).join());
-  await saveImport(db, distinct, onProgress, saveFlights);
-  return { rows: distinct.length, skipped: skipped + records.length - distinct.length };
+  const rows = distinct.length;
+  await saveImport(db, { rows, onProgress }, (trx, revision) => saveSteps(trx, revision, distinct));
+  return { rows, skipped: skipped + records.length - rows };
 }

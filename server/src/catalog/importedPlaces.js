@@ -13,14 +13,19 @@ const AFTER_ANY_TEXT = Buffer.from([0xff]);
 export const shortHash = (...parts) =>
   createHash('sha256').update(parts.join('|')).digest('hex').slice(0, 16);
 
-export const fromRow = ({ listing, branch, thai, subdistrict, postcode, words, ...row }) => ({
-  ...row,
-  id: `${listing}-${branch}`,
+export const fromRow = (row) => ({
+  id: `${row.listing}-${row.branch}`,
   rank: 'hotel',
   kind: 'hotel',
-  names: [row.name, thai].filter(Boolean),
-  subDistrict: subdistrict,
-  postcodes: postcode ? [postcode] : [],
+  name: row.name,
+  names: row.thai ? [row.name, row.thai] : [row.name],
+  address: row.address,
+  province: row.province,
+  district: row.district,
+  subDistrict: row.subdistrict,
+  postcodes: row.postcode ? [row.postcode] : [],
+  lat: row.lat,
+  lng: row.lng,
 });
 
 /** Rows with a word of their name that begins with `start`, and with a word for each of `others`. */

@@ -3,9 +3,9 @@ import { groupBy, uniqueBy } from './bundled.js';
 import { readCell, readOptionalCell } from './cells.js';
 import { CellError, readCsv } from './csv.js';
 import { fromRow, shortHash } from './importedPlaces.js';
-import { batchesOf, saveImport } from './importing.js';
+import { saveImport } from './importing.js';
 import { contextOf } from './placeIndex.js';
-import { plainWords, termsOf } from './words.js';
+import { createTermReader, plainWords } from './words.js';
 
 const COLUMNS = {
   name: ['name en', 'english name', 'hotel name', 'hotel', 'place', 'property name'],
@@ -23,7 +23,9 @@ const [longText, shortText] = [MAX_ADDRESS_LENGTH, MAX_AREA_LENGTH].map(field.en
 const inEnglish = (max) => `It goes on the government form: use up to ${max} English characters.`;
 const anyScript = (text) =>
   /^\P{Cc}+$/u.test(text) && text.length <= MAX_ADDRESS_LENGTH ? text : undefined;
-const readPostcode = (text) => field.postcode.safeParse(text.replace(/\.0+$/, '')).data;
+// A spreadsheet may have formatted it as a number: 10,110 or 10110.0.
+const readPostcode = (text) =>
+  field.postcode.safeParse(text.replace(/\.00?$|[.,](?=\d{3}$)/, '')).data;
 
 function readDegrees(cells, column, min, max) {
   const inThailand = (text) => {
@@ -66,34 +68,48 @@ function readPlace(cells) {
   return place;
 }
 
-/** The rows and search terms of the places that share a name and a district. */
-function toListing([listing, places]) {
-  const branches = uniqueBy(places, (place) => Object.values(place).join('|'));
-  const terms = termsOf(branches.flatMap(({ name, thai }) => [name, thai]));
-  const rows = branches.map((place, branch) => {
-    const words = [...terms, ...termsOf(contextOf(fromRow(place)))];
-    return { ...place, listing, branch, words: ` ${words.join(' ')}` };
+const listingOf = ({ name, province, district }) =>
+  shortHash(plainWords(name).join(''), province, plainWords(district ?? '').join(''));
+
+/** The rows to store and the terms that find them, each in key order, which is quickest to write. */
+function toTables(places) {
+  const termsOf = createTermReader();
+  const byListing = groupBy(places, listingOf);
+  const listings = [...byListing.keys()].sort();
+  const rows = [];
+  const terms = [];
+  for (const listing of listings) {
+    const branches = uniqueBy(byListing.get(listing), (place) => Object.values(place).join('|'));
+    const nameTerms = termsOf(branches.flatMap(({ name, thai }) => [name, thai]));
+    for (const term of nameTerms) terms.push({ term, listing });
+    branches.forEach((place, branch) => {
+      const words = ['', ...nameTerms, ...termsOf(contextOf(fromRow(place)))].join(' ');
+      rows.push(Object.assign(place, { listing, branch, words }));
+    });
+  }
+  const byTerm = groupBy(terms, ({ term }) => term);
+  const sortedTerms = [...byTerm.keys()].sort().flatMap((text) => {
+    const term = Buffer.from(text);
+    return byTerm.get(text).map(({ listing }) => ({ term, listing }));
   });
-  return { listing, rows, terms };
+  return { listings, rows, terms: sortedTerms };
 }
 
-async function saveListings(trx, listings) {
-  const keys = listings.map(({ listing }) => listing);
-  await trx.deleteFrom('catalog_places').where('listing', 'in', keys).execute();
-  for (const rows of batchesOf(listings.flatMap((listing) => listing.rows))) {
-    await trx.insertInto('catalog_places').values(rows).execute();
-  }
-  const allTerms = listings.flatMap(({ listing, terms }) =>
-    terms.map((term) => ({ term: Buffer.from(term), listing })),
-  );
-  for (const terms of batchesOf(allTerms)) {
-    await trx
-      .insertInto('catalog_terms')
-      .values(terms)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-}
+const saveSteps = (trx, { listings, rows, terms }) => [
+  {
+    items: listings.map((listing) => [listing]),
+    toQuery: (batch) => trx.deleteFrom('catalog_places').where('listing', 'in', batch.flat()),
+  },
+  { items: rows, toQuery: (batch) => trx.insertInto('catalog_places').values(batch) },
+  {
+    items: terms,
+    toQuery: (batch) =>
+      trx
+        .insertInto('catalog_terms')
+        .values(batch)
+        .onConflict((conflict) => conflict.doNothing()),
+  },
+];
 
 /** A place replaces those imported earlier under its name, province and district. */
 export async function importPlaces(db, file, { onProgress } = {}) {
@@ -102,10 +118,8 @@ export async function importPlaces(db, file, { onProgress } = {}) {
     required: ['name', 'province'],
     readRow: readPlace,
   });
-  const listingOf = ({ name, province, district }) =>
-    shortHash(plainWords(name).join(''), province, plainWords(district ?? '').join(''));
-  const listings = [...groupBy(records, listingOf)].map(toListing);
-  await saveImport(db, listings, onProgress, saveListings);
-  const rows = listings.reduce((sum, listing) => sum + listing.rows.length, 0);
+  const tables = toTables(records);
+  const rows = tables.rows.length;
+  await saveImport(db, { rows, onProgress }, (trx) => saveSteps(trx, tables));
   return { rows, skipped: records.length - rows };
 }

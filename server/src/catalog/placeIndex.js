@@ -1,11 +1,10 @@
-// Finds and scores places, bundled or imported. Scanning a few short strings for each of them is
-// as quick as a full-text index at this size, in a fraction of its memory.
+// Finds and scores places, bundled or imported, in a fraction of a full-text library's memory.
 import { distance } from 'fastest-levenshtein';
 import { mapInTurns } from './bundled.js';
-import { keyOf, nameKey, placeWords, soundOf, termsOf } from './words.js';
+import { createTermReader, keyOf, nameKey, placeWords, soundOf } from './words.js';
 
 // A score is how well the name matches, plus how likely a visitor is to mean that kind of place.
-const MATCH = { asTyped: 100, sameSound: 70, alias: 62, start: 55, typo: 52, words: 35, area: 15 };
+const MATCH = { asTyped: 100, sameSound: 66, start: 55, typo: 52, alias: 42, words: 35, area: 15 };
 const RANK = { province: 20, touristArea: 18, hotel: 10, district: 8, subDistrict: 0 };
 const WORD_TYPO_COST = 8;
 
@@ -36,10 +35,9 @@ function typoTest(typed) {
     (swaps.has(term) || distance(term, typed) <= allowed);
 }
 
-function sameKeyMatch(place, words, key) {
-  const names = place.names.map(placeWords).filter((name) => keyOf(name) === key);
-  if (names.length === 0) return MATCH.alias;
-  return names.some((name) => name.join() === words.join()) ? MATCH.asTyped : MATCH.sameSound;
+function sameKeyMatch(place, words) {
+  const isAsTyped = place.names.some((name) => placeWords(name).join() === words.join());
+  return isAsTyped ? MATCH.asTyped : MATCH.sameSound;
 }
 
 /** Scores an entry by its name as a whole. */
@@ -47,75 +45,91 @@ function nameMatcher(words) {
   const key = keyOf(words);
   const isTypo = typoTest(key);
   const startsWithKey = (other) => other.startsWith(key);
-  return ({ place, keys }) => {
-    if (keys.includes(key)) return sameKeyMatch(place, words, key);
+  return ({ place, keys, aliases }) => {
+    if (keys.includes(key)) return sameKeyMatch(place, words);
     if (keys.some(startsWithKey)) return MATCH.start;
+    if (aliases?.some(startsWithKey)) return aliases.includes(key) ? MATCH.alias : MATCH.area;
     return keys.some(isTypo) ? MATCH.typo : 0;
   };
 }
 
-/** Scores an entry that has every word, in its name or around it. The last may be unfinished. */
-function wordsMatcher(words, vocabulary) {
-  const wanted = words.map(soundOf).map((term, at) => ({
-    exact: at === words.length - 1 && (at > 0 || term.length > 2) ? ` ${term}` : ` ${term} `,
-    near: term.length > 4 ? vocabulary.filter(typoTest(term)).map((near) => ` ${near} `) : [],
+/** For each word: how it appears in a search text, and the known terms that it may be a slip for. */
+const wantedTerms = (words, { byTerm, vocabulary }) =>
+  words.map(soundOf).map((term, at) => ({
+    term,
+    isUnfinished: at === words.length - 1 && (at > 0 || term.length > 2),
+    near: term.length > 4 && !byTerm.has(term) ? vocabulary.filter(typoTest(term)) : [],
+  }));
+
+/** Scores an entry that has every word, in its name or around it. */
+function wordsMatcher(wanted) {
+  const patterns = wanted.map(({ term, isUnfinished, near }) => ({
+    exact: isUnfinished ? ` ${term}` : ` ${term} `,
+    slips: near.map((other) => ` ${other} `),
   }));
   return ({ name, context }) => {
     let sum = 0;
-    for (const { exact, near } of wanted) {
+    for (const { exact, slips } of patterns) {
       if (name.includes(exact)) sum += MATCH.words;
       else if (context.includes(exact)) sum += MATCH.area;
-      else if (near.some((term) => name.includes(term))) sum += MATCH.words - WORD_TYPO_COST;
-      else if (near.some((term) => context.includes(term))) sum += MATCH.area - WORD_TYPO_COST;
+      else if (slips.some((term) => name.includes(term))) sum += MATCH.words - WORD_TYPO_COST;
+      else if (slips.some((term) => context.includes(term))) sum += MATCH.area - WORD_TYPO_COST;
       else return 0;
     }
-    return sum / wanted.length;
+    return sum / patterns.length;
   };
 }
 
 export async function indexPlaces(places) {
-  const known = new Set();
-  const termsByText = new Map();
-  function searchText(texts) {
-    const terms = texts.flatMap((text) => {
-      if (!termsByText.has(text)) termsByText.set(text, termsOf([text]));
-      return termsByText.get(text);
-    });
-    for (const term of terms) known.add(term);
-    return ['', ...new Set(terms), ''].join(' ');
-  }
-  const entries = await mapInTurns(places, (place) => ({
-    place,
-    keys: [...place.names, ...(place.aliases ?? [])].map(nameKey),
-    name: searchText(place.names),
-    context: searchText(contextOf(place)),
-  }));
-  return { entries, vocabulary: [...known] };
+  const termsOf = createTermReader();
+  const byTerm = new Map();
+  await mapInTurns(places, (place) => {
+    const [name, context] = [place.names, contextOf(place)].map(termsOf);
+    const entry = {
+      place,
+      keys: place.names.map(nameKey),
+      aliases: place.aliases?.map(nameKey),
+      name: ['', ...name, ''].join(' '),
+      context: ['', ...context, ''].join(' '),
+    };
+    for (const term of new Set([...name, ...context, ...(entry.aliases ?? [])])) {
+      if (!byTerm.get(term)?.push(entry)) byTerm.set(term, [entry]);
+    }
+  });
+  return { byTerm, vocabulary: [...byTerm.keys()] };
 }
 
-function scoreEach(entries, matchOf) {
+/** Scores the entries that have any of `terms`. */
+function scoreEach({ byTerm }, terms, matchOf) {
   const hits = [];
-  for (const entry of entries) {
+  for (const entry of new Set(terms.flatMap((term) => byTerm.get(term) ?? []))) {
     const match = matchOf(entry);
-    if (match) hits.push({ place: entry.place, score: match + RANK[entry.place.rank] });
+    if (match) hits.push({ place: entry.place, match, score: match + RANK[entry.place.rank] });
   }
   return hits;
 }
 
-export function findPlaces({ entries, vocabulary }, words) {
-  const [byName, byWords] = [nameMatcher(words), wordsMatcher(words, vocabulary)];
-  return scoreEach(entries, (entry) => byName(entry) || byWords(entry));
+export function findPlaces(index, words) {
+  const key = keyOf(words);
+  const isTypo = typoTest(key);
+  const wanted = wantedTerms(words, index);
+  const [byName, byWords] = [nameMatcher(words), wordsMatcher(wanted)];
+  const likeKey = index.vocabulary.filter((term) => term.startsWith(key) || isTypo(term));
+  const terms = [...likeKey, wanted[0].term, ...wanted[0].near];
+  const hits = scoreEach(index, terms, (entry) => byName(entry) || byWords(entry));
+  const isSpeltRight = hits.some(({ match }) => match === MATCH.asTyped);
+  return isSpeltRight ? hits.filter(({ match }) => match !== MATCH.typo) : hits;
 }
 
 /** Places named in full somewhere in the query, as in "Sukhumvit Soi 11" or a pasted address. */
-export function findMentioned({ entries }, words) {
+export function findMentioned(index, words) {
   const spans = words.flatMap((_, from) =>
     words.slice(from).map((__, more) => words.slice(from, from + more + 1)),
   );
-  const keys = new Set(spans.map(keyOf).filter((key) => key.length > 3));
+  const keys = spans.map(keyOf).filter((key) => key.length > 3);
   const terms = words.map((word) => ` ${soundOf(word)} `);
-  return scoreEach(entries, (entry) => {
-    if (!entry.keys.some((key) => keys.has(key))) return 0;
+  return scoreEach(index, keys, (entry) => {
+    if (!entry.keys.some((key) => keys.includes(key))) return 0;
     // The place that accounts for most of the query is the most exact.
     const text = entry.name + entry.context;
     return MATCH.words * (1 + terms.filter((term) => text.includes(term)).length);

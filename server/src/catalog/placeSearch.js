@@ -8,6 +8,8 @@ const MAX_PLACES = 20;
 const MAX_WORDS = 16;
 // Of two areas with one name, the one where visitors stay comes first.
 const VISITED_PROVINCE_BONUS = 3;
+// Surin and Surin Beach differ only in a word that the index ignores.
+const FULL_NAME_BONUS = 2;
 
 const bundled = lazy(async () => {
   const places = await bundledPlaces();
@@ -56,7 +58,11 @@ export async function searchPlaces(db, query) {
     hits = await findAll(db, index, words.slice(0, -1));
   }
   if (hits.length === 0) hits = findMentioned(index, words);
-  for (const hit of hits) if (visited.has(hit.place.province)) hit.score += VISITED_PROVINCE_BONUS;
+  const typed = query.toLowerCase();
+  for (const hit of hits) {
+    if (visited.has(hit.place.province)) hit.score += VISITED_PROVINCE_BONUS;
+    if (hit.place.name.toLowerCase() === typed) hit.score += FULL_NAME_BONUS;
+  }
   hits.sort((a, b) => b.score - a.score || a.place.name.length - b.place.name.length);
   return hits.slice(0, MAX_PLACES).map(({ place }) => toItem(place, words));
 }
