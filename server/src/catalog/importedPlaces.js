@@ -38,10 +38,15 @@ function rowsStarting(db, start, others) {
     .where('term', '<', Buffer.concat([from, AFTER_ANY_TEXT]))
     .orderBy('term')
     .limit(sql.lit(SCANNED_PER_TERM));
-  return db
+  // This second limit keeps PostgreSQL from applying LIKE first, to the whole table.
+  const places = db
     .selectFrom(listings.as('found'))
     .innerJoin('catalog_places', 'catalog_places.listing', 'found.listing')
     .selectAll('catalog_places')
+    .limit(sql.lit(SCANNED_PER_TERM));
+  return db
+    .selectFrom(places.as('places'))
+    .selectAll()
     .where((eb) => eb.and(others.map((term) => eb('words', 'like', `% ${term}%`))))
     .limit(sql.lit(KEPT_PER_TERM))
     .execute();

@@ -9,7 +9,7 @@ const MAX_WORDS = 16;
 // Of two areas with one name, the one where visitors stay comes first.
 const VISITED_PROVINCE_BONUS = 3;
 // Surin and Surin Beach differ only in a word that the index ignores.
-const FULL_NAME_BONUS = 2;
+const FULL_NAME_BONUS = 10;
 
 const bundled = lazy(async () => {
   const places = await bundledPlaces();
