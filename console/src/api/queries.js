@@ -30,7 +30,7 @@ export const useList = (path, { params = {}, idField = 'id', pace = PACE.list } 
 
 export const useInbox = (pace) => useList('/inbox', { idField: 'applicationId', pace });
 
-export const useProblems = () => useList('/problems', { pace: PACE.header });
+export const useProblems = (pace) => useList('/problems', { pace });
 
 export const applicationPath = (id) => `/applications/${id}`;
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { CircleCheck, RotateCw } from 'lucide-react';
 import { post } from '../api/client.js';
-import { refresh, useProblems } from '../api/queries.js';
+import { PACE, refresh, useProblems } from '../api/queries.js';
 import Button from '../components/Button.jsx';
 import Empty from '../components/Empty.jsx';
 import Loaded from '../components/Loaded.jsx';
@@ -11,7 +11,12 @@ import Pill from '../components/Pill.jsx';
 import Table, { ReferenceLink } from '../components/Table.jsx';
 import { formatMoment } from '../text/format.js';
 
-const KINDS = { refund: 'Refund', email: 'Email' };
+const KINDS = {
+  refund: 'Refund',
+  email: 'Email',
+  capture: 'Taking a payment',
+  void: 'Releasing a payment',
+};
 
 function Retry({ id }) {
   const retry = useMutation({
@@ -39,7 +44,7 @@ const COLUMNS = {
 };
 
 export default function ProblemsPage() {
-  const problems = useProblems();
+  const problems = useProblems(PACE.live);
   const empty = (
     <Empty icon={CircleCheck} title="Nothing is failing">
       A refund or an email that keeps failing appears here, and at the top of every page.

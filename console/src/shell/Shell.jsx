@@ -24,7 +24,7 @@ export default function Shell() {
   const operator = useOperator();
   const { offline } = useConnection();
   const inbox = useInbox(PACE.header);
-  const failing = useProblems().data?.length;
+  const failing = useProblems(PACE.header).data?.length;
   const isOnProblems = useMatch('/problems');
   const signOut = useMutation({
     mutationFn: () => post('/logout'),

@@ -42,7 +42,6 @@ export const EVENT_LABELS = {
 
 export const ACTION_LABELS = {
   claim: 'Took it',
-  take_over: 'Took it over',
   release: 'Released it',
   upload: 'Uploaded a card',
   recall: 'Recalled a card',
@@ -50,7 +49,7 @@ export const ACTION_LABELS = {
   fail: 'Marked it failed',
   refund: 'Refunded it',
   reject: 'Rejected a change',
-  message: 'Wrote to the traveller',
+  reply: 'Wrote to the traveller',
 };
 
 export const FIELD_LABELS = {
