@@ -1,0 +1,75 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ButtonFrame, RoundButton, TapCenter } from '../styles/controls';
+import { colors, gradients, shadows } from '../styles/theme';
+import Icon from './Icon';
+import Text from './Text';
+
+const KINDS = {
+  primary: { ink: colors.white, fill: colors.accentStrong },
+  /** On the dark gradient. */
+  glass: { ink: colors.white, fill: colors.glass, border: colors.glassBorder },
+  /** On a white card. */
+  plain: { ink: colors.accentStrong, fill: colors.white, border: colors.border },
+};
+const fillsCell = { flexGrow: 1 };
+
+export default function Button({ kind = 'primary', label, icon, busy, disabled, onPress }) {
+  const { ink, fill, border } = KINDS[kind];
+  return (
+    <ButtonFrame
+      $fill={fill}
+      $border={border}
+      style={fillsCell}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      onPress={onPress}
+    >
+      {kind === 'primary' && (
+        <LinearGradient {...gradients.button} style={StyleSheet.absoluteFill} />
+      )}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Text variant="strong" color={ink} align="center">
+        {label}
+      </Text>
+    </ButtonFrame>
+  );
+}
+
+/** `name` is what a screen reader says, where the label alone would not tell links apart. */
+export function TextButton({
+  label,
+  name,
+  icon,
+  color = colors.accentStrong,
+  underline,
+  children,
+  ...props
+}) {
+  return (
+    <TapCenter aria-label={name} style={{ flexShrink: 1 }} {...props}>
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text
+        variant="value"
+        color={color}
+        align="center"
+        style={underline && { textDecorationLine: 'underline' }}
+      >
+        {label}
+      </Text>
+      {children}
+    </TapCenter>
+  );
+}
+
+export function IconButton({ icon, label, ...props }) {
+  return (
+    <RoundButton aria-label={label} style={shadows.raised} {...props}>
+      <Icon name={icon} size={22} />
+    </RoundButton>
+  );
+}

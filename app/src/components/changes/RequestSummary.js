@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { friendlyName } from '../../i18n/format';
+import { Column } from '../../styles/layout';
+import { colors } from '../../styles/theme';
+import Rows from '../Rows';
+import Text from '../Text';
+import { differenceRows } from './differenceRows';
+
+/** Whose details a request changes, how, and why it was rejected if it was. */
+export default function RequestSummary({ application, change }) {
+  const { t } = useTranslation();
+  const traveller =
+    application.travellers.length > 1 &&
+    !change.after.add &&
+    application.travellers.find(({ id }) => id === change.travellerId);
+  return (
+    <Column $gap="sm">
+      {traveller && <Text variant="strong">{friendlyName(traveller)}</Text>}
+      <Rows rows={differenceRows(change)} />
+      {change.reason && (
+        <Text variant="small" color={colors.errorText}>
+          {t('email.refundReason', { reason: change.reason })}
+        </Text>
+      )}
+    </Column>
+  );
+}

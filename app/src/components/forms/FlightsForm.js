@@ -1,0 +1,77 @@
+import {
+  endsOutsideThailand,
+  entryLeg,
+  hasErrors,
+  MAX_FLIGHT_LEGS,
+  readFlightLegs,
+} from '@arrival-card/core';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../i18n/format';
+import { Column, Divider, Spread } from '../../styles/layout';
+import { TextButton } from '../Button';
+import Field from '../fields/Field';
+import Notice from '../Notice';
+import Text from '../Text';
+import FlightLegFields from './FlightLegFields';
+
+/** Offered as soon as the day is chosen, before any time is typed. */
+function LandingOffer({ legs, form }) {
+  const { t } = useTranslation();
+  const landingDate = entryLeg(legs)?.scheduledArrival?.split('T')[0];
+  if (!landingDate || landingDate === form.values.arrivalDate) return null;
+  const date = formatDate(landingDate);
+  return (
+    <Notice
+      tone="warning"
+      text={t('flights.landsAnotherDay', { date, arrival: formatDate(form.values.arrivalDate) })}
+      actions={[
+        {
+          label: t('flights.useLandingDate', { date }),
+          onPress: () => form.set({ arrivalDate: landingDate }),
+        },
+      ]}
+    />
+  );
+}
+
+export default function FlightsForm({ form }) {
+  const { t } = useTranslation();
+  const { flightLegs, arrivalDate } = form.values;
+  const legs = flightLegs.length > 0 ? flightLegs : [{}];
+  const setLegs = (next) => form.set({ flightLegs: next });
+  const read = readFlightLegs(legs);
+  return (
+    <>
+      <Field {...form.bind('flightLegs')} label={t('fields.flightLegs')} />
+      {legs.map((leg, index) => (
+        <Column key={index}>
+          {legs.length > 1 && (
+            <Spread>
+              <Text variant="strong">{t('flights.leg', { number: index + 1 })}</Text>
+              <TextButton
+                label={t('common.remove')}
+                name={t('common.removeItem', { item: t('flights.leg', { number: index + 1 }) })}
+                onPress={() => setLegs(legs.filter((one) => one !== leg))}
+              />
+            </Spread>
+          )}
+          <FlightLegFields
+            leg={leg}
+            arrivalDate={arrivalDate}
+            attempts={form.attempts}
+            errors={(name) => form.errors[`flightLegs.${index}.${name}`]}
+            onChange={(next) => setLegs(legs.map((one) => (one === leg ? next : one)))}
+          />
+          {index < legs.length - 1 && <Divider />}
+        </Column>
+      ))}
+      <LandingOffer legs={read.value} form={form} />
+      {!hasErrors(read.errors) && endsOutsideThailand(read.value) && (
+        <Notice tone="warning" text={t('flights.notThai')} />
+      )}
+      {legs.length < MAX_FLIGHT_LEGS && (
+        <TextButton icon="add" label={t('flights.addLeg')} onPress={() => setLegs([...legs, {}])} />
+      )}
+    </>
+  );
+}

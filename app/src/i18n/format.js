@@ -1,0 +1,65 @@
+import { isRightToLeft, NO_SURNAME, OTHER_NATIONALITIES } from '@arrival-card/core';
+import moment from 'moment';
+import i18n, { languageData } from '.';
+
+const THAI_OFFSET_MINUTES = 7 * 60;
+const t = (...args) => i18n.t(...args);
+
+const print = (time, pattern) =>
+  time.locale(languageData().momentLocale).format(t(`format.${pattern}`));
+
+/** `pattern` is a key of `format` in the locale files. */
+export const formatDate = (date, pattern = 'weekdayDate') => print(moment.utc(date), pattern);
+
+export const formatPhoneTime = (time) => print(moment(time), 'dateTime');
+
+export const formatThaiTime = (time) =>
+  t('format.thaiTime', { time: print(moment(time).utcOffset(THAI_OFFSET_MINUTES), 'dateTime') });
+
+/** Thailand's time, and under it the phone's where that differs. */
+export function formatBothTimes(time) {
+  if (moment(time).utcOffset() === THAI_OFFSET_MINUTES) return formatThaiTime(time);
+  return `${formatThaiTime(time)}\n${t('format.yourTime', { time: formatPhoneTime(time) })}`;
+}
+
+export const weekdayInitials = () => moment.localeData(languageData().momentLocale).weekdaysMin();
+
+export function formatCountdown(milliseconds) {
+  const left = moment.duration(Math.max(milliseconds, 60_000));
+  const days = Math.floor(left.asDays());
+  const parts =
+    days > 0 ? { days, hours: left.hours() } : { hours: left.hours(), minutes: left.minutes() };
+  return Object.entries(parts)
+    .filter(([, count], index) => count > 0 || index > 0)
+    .map(([unit, count]) => t(`units.${unit}`, { count }))
+    .join(' ');
+}
+
+export const formatPrice = ({ priceMinor, currency, exponent }) =>
+  new Intl.NumberFormat(`${i18n.language}-u-nu-latn`, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: exponent,
+    maximumFractionDigits: exponent,
+  }).format(priceMinor / 10 ** exponent);
+
+export const countryName = (code, language) =>
+  languageData(language).countries[code] ?? OTHER_NATIONALITIES[code] ?? code;
+
+const titleCase = (name) => name.toLowerCase().replace(/(^| )\S/g, (start) => start.toUpperCase());
+
+/** A name for headings. Wherever it is checked against a passport, it stays in capitals. */
+export const friendlyName = ({ givenNames = '', surname = '' }) =>
+  titleCase(`${givenNames} ${surname === NO_SURNAME ? '' : surname}`.trim());
+
+export const forwardArrow = () => (isRightToLeft(i18n.language) ? '←' : '→');
+
+export const fieldErrorText = (error) =>
+  error && t([`fieldErrors.${error.code}`, 'fieldErrors.invalid'], { ...error.params });
+
+/** A refusal from the server or from core, in the traveller's language. */
+export function errorText(error) {
+  const causes = Object.values(error.fields ?? {}).map(fieldErrorText);
+  const summary = t([`errors.${error.code}`, 'errors.unknown'], { ...error.params });
+  return [summary, ...new Set(causes)].join(' ');
+}
