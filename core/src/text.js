@@ -54,12 +54,14 @@ export const cleanText = (text) =>
   );
 
 export const cleanEnglish = (text) =>
-  cleanText(text)
-    .replace(/[“”„]/g, '"')
-    .replace(SPECIAL_LETTERS, plainLetter)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
+  foldSpaces(
+    cleanText(text)
+      .replace(/[“”„]/g, '"')
+      .replace(SPECIAL_LETTERS, plainLetter)
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .normalize('NFC'),
+  );
 
 /** Passport, flight and card numbers. O and 0 are never swapped. */
 export const cleanCode = (text) => cleanText(text).replace(/[ -]/g, '').toUpperCase();
