@@ -109,9 +109,7 @@ test.describe('the guard', () => {
     await desk.button('Go back').click();
     await desk.tickOffChanges();
 
-    await expect(desk.button('Complete')).toHaveAccessibleDescription(
-      /No card matches.*for MIRA QUILLFORD\./,
-    );
+    await expect(desk.button('Complete')).toHaveAccessibleDescription('Cards ready: 1 of 2.');
     const panel = await prepareCard(MIRA, '1111111');
     await desk.button('Upload card').click();
     await expect(panel.getByRole('alert')).toContainText('needs a new submission');

@@ -32,6 +32,8 @@ test('the longest wait is on top, and an answered thread moves down', async ({
   await expect(desk.page.getByRole('link', { name: 'Support 2 unanswered' })).toBeVisible();
   await expectAccessible(desk.page);
 
+  await desk.open(first.reference);
+  await expect(desk.page.getByText('The traveller wrote: When will it be ready?')).toBeVisible();
   await desk.reply(first.reference, 'Within the hour.');
   await expect(threads).toContainText([second.reference, first.reference]);
   expect((await first.read('/messages')).items[1]).toMatchObject({
@@ -71,7 +73,7 @@ test('a ready-made reply goes out in the traveller’s language, and the applica
   const desk = await openConsole(browser, server);
   await desk.open(application.reference);
   await desk.page.getByRole('link', { name: 'Ask the traveller' }).click();
-  await expect(desk.page.getByText('Ready-made, in Deutsch')).toBeVisible();
+  await expect(desk.page.getByText('Ready-made, in German')).toBeVisible();
   await desk.button('Ask for the flight').click();
   await desk.button('Send').click();
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
-import { HOUR } from '#core';
+import { DAY, HOUR } from '#core';
 import { sampleTraveller } from '../core/test/samples.js';
 import { openConsole, signIn } from './support/console.js';
 import { expect, expectAccessible, OPERATOR, paidApplication, test } from './support/server.js';
@@ -90,6 +90,7 @@ test('a long queue comes in pages', async ({ browser, server }) => {
 });
 
 const withMailServer = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async mailServer({}, provide) {
     const state = { isRefusing: true };
     const smtp = new SMTPServer({
@@ -123,3 +124,26 @@ withMailServer(
     await expect(page.getByText('Nothing is failing')).toBeVisible();
   },
 );
+
+test('a postponed trip returns to the queue when its new window opens', async ({
+  browser,
+  server,
+}) => {
+  const application = await paidApplication(server);
+  await server.operator.issueCards(application.id);
+  await server.runDueWork();
+  const { filingOpensAt } = await application.change('dates', { arrivalDate: server.day(22) });
+  const desk = await openConsole(browser, server);
+  expect(await desk.queueReferences()).toEqual([]);
+
+  await server.setTime(Date.parse(filingOpensAt));
+  expect(await desk.queueReferences()).toEqual([application.reference]);
+  await desk.open(application.reference);
+  await server.setTime(server.now() + DAY);
+  await expect(desk.page.getByText('in 2 days')).toBeVisible();
+  await desk.take();
+  await desk.uploadCard('MIRA QUILLFORD');
+  await desk.complete();
+  const withCards = (await server.emails()).filter(({ attachments }) => attachments.length > 0);
+  expect(withCards.map(({ to }) => to)).toEqual([application.email, application.email]);
+});

@@ -22,7 +22,6 @@ export async function openConsole(browser, server, { as = OPERATOR, staySignedIn
     viewport: LAPTOP,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  server.onEnd(() => context.close());
   const page = await context.newPage();
   await watchPage(page, server);
 

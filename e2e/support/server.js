@@ -127,6 +127,7 @@ const watched = new WeakSet();
 export async function watchPage(page, server) {
   if (watched.has(page)) return;
   watched.add(page);
+  server.contexts.add(page.context());
   page.on('pageerror', (error) => server.complaints.push(`Page error: ${error.stack}`));
   page.on('console', (message) => {
     const isBreach = message.type() === 'error' && /Content Security Policy/.test(message.text());
@@ -167,14 +168,14 @@ export const test = base.extend({
     };
     const { url, close, runDueWork, services } = await startServer({ env, clock: now });
     const complaints = [];
-    const cleanUps = [];
+    const contexts = new Set();
 
     await provide({
       url,
       now,
       complaints,
       runDueWork,
-      onEnd: (cleanUp) => cleanUps.push(cleanUp),
+      contexts,
       setTime(time) {
         offset = time - Date.now();
         return runDueWork();
@@ -189,7 +190,8 @@ export const test = base.extend({
       newDevice: (options) => newDevice(url, options),
     });
 
-    await Promise.all(cleanUps.map((cleanUp) => cleanUp()));
+    // The server waits for open connections, and a browser keeps some beyond its last page.
+    await Promise.all([...contexts].map((context) => context.close()));
     await close();
     await rm(dataDir, { recursive: true, force: true });
     expect(complaints, 'page errors and stray requests').toEqual([]);
@@ -198,7 +200,5 @@ export const test = base.extend({
   async page({ page, server }, provide) {
     await watchPage(page, server);
     await provide(page);
-    // Closed before the server is, so that it cannot be blamed for the server's going.
-    server.onEnd(() => page.close());
   },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useParams } from 'react-router';
-import { serverNow } from '../api/connection.js';
+import { useServerNow } from '../api/connection.js';
 import { useApplication } from '../api/queries.js';
 import Loaded from '../components/Loaded.jsx';
 import CardPanel from '../filing/CardPanel.jsx';
@@ -17,14 +17,15 @@ import Notices from './Notices.jsx';
 import PaymentPanel from './PaymentPanel.jsx';
 import { refusalsFor } from './refusals.js';
 import RequestsPanel from './RequestsPanel.jsx';
+import Unanswered from './Unanswered.jsx';
 
 const firstToFile = ({ filings }) => filings.find(({ route }) => route !== 'none');
 
-const focus = (selector) => document.querySelector(selector)?.focus();
+const focus = (selector) => document.querySelector(selector)?.focus({ preventScroll: true });
 
 function Application({ application }) {
   const { filings } = application;
-  const now = serverNow();
+  const now = useServerNow();
   const guard = useGuard(application);
   const refusals = refusalsFor(application, useOperator(), now);
   // Fixed once shown: a refresh must never swap the traveller whose values are being copied.
@@ -34,6 +35,7 @@ function Application({ application }) {
   function moveOn(uploaded) {
     const next = firstToFile(uploaded);
     if (next) select(next.travellerId);
+    window.scrollTo(0, 0);
     focus(next ? '#values' : '#complete button');
   }
 
@@ -42,6 +44,7 @@ function Application({ application }) {
       <ActionBar application={application} guard={guard} refusals={refusals} now={now} />
       {guard.refusal && <GuardPanel guard={guard} onAccepted={() => focus('#values')} />}
       <Notices application={application} now={now} />
+      <Unanswered applicationId={application.id} />
       {filings.length > 1 && (
         <TravellerTabs
           application={application}
@@ -51,7 +54,7 @@ function Application({ application }) {
       )}
       <div className="columns">
         <FilingPanel application={application} filing={filing} guard={guard} />
-        <div className="stack">
+        <div className="beside stack">
           {filings.map((one) => (
             <CardPanel
               key={one.travellerId}
@@ -67,8 +70,8 @@ function Application({ application }) {
           <FlightsPanel legs={application.flightLegs} />
           <ContactPanel application={application} />
           <PaymentPanel application={application} refusals={refusals} />
-          <HistoryPanel application={application} />
         </div>
+        <HistoryPanel application={application} />
       </div>
     </>
   );

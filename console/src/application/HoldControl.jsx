@@ -44,7 +44,8 @@ export default function HoldControl({ application, refusal }) {
         icon={isMine ? undefined : Hand}
         busy={claim.isPending || release.isPending}
         disabled={!isMine && refusal}
-        onClick={() => mutation.mutate({})}
+        // The second click of a double click would undo the first.
+        onClick={({ detail: clicks }) => clicks < 2 && mutation.mutate({})}
       >
         {isMine ? 'Release' : 'Take'}
       </Button>

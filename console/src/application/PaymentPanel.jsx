@@ -15,28 +15,31 @@ export default function PaymentPanel({ application, refusals }) {
 
   return (
     <Panel title="Payment" aside={<Link to={`/payments?applicationId=${id}`}>{price}</Link>}>
-      <ConfirmedAction
-        label="Mark as failed"
-        kind="danger"
-        title="Mark this filing as failed?"
-        confirmLabel="Fail and refund"
-        reasonLabel={REASON}
-        refusal={refusals.fail}
-        mutation={fail}
-      >
-        <p>Use this when the card cannot be filed. {consequence}</p>
-      </ConfirmedAction>
-      <ConfirmedAction
-        label="Refund"
-        kind="danger"
-        title="Refund and close this application?"
-        confirmLabel="Refund in full"
-        reasonLabel={REASON}
-        refusal={refusals.refund}
-        mutation={refund}
-      >
-        <p>Nothing more will be filed. {consequence}</p>
-      </ConfirmedAction>
+      <div className="row">
+        {' '}
+        <ConfirmedAction
+          label="Mark as failed"
+          kind="danger"
+          title="Mark this filing as failed?"
+          confirmLabel="Fail and refund"
+          reasonLabel={REASON}
+          refusal={refusals.fail}
+          mutation={fail}
+        >
+          <p>Use this when the card cannot be filed. {consequence}</p>
+        </ConfirmedAction>
+        <ConfirmedAction
+          label="Refund"
+          kind="danger"
+          title="Refund and close this application?"
+          confirmLabel="Refund in full"
+          reasonLabel={REASON}
+          refusal={refusals.refund}
+          mutation={refund}
+        >
+          <p>Nothing more will be filed. {consequence}</p>
+        </ConfirmedAction>
+      </div>
     </Panel>
   );
 }

@@ -9,6 +9,11 @@ import {
   uploadCard,
 } from '@arrival-card/core';
 
+function cardsReady({ filings }) {
+  const ready = filings.filter(({ route }) => route === 'none');
+  return `Cards ready: ${ready.length} of ${filings.length}.`;
+}
+
 export function refusalsFor(application, operator, now) {
   const context = { now, operator, rules: application.rules, newId: () => null };
   const { revision } = application;
@@ -19,6 +24,8 @@ export function refusalsFor(application, operator, now) {
       return null;
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
+      // Core's message names each traveller, which the tabs already do.
+      if (error.code === 'cards_missing') return cardsReady(application);
       // A 422 is about the input, which the trial leaves out.
       return error.status === 422 ? null : error.message;
     }

@@ -23,6 +23,7 @@ export default function CardUpload({ application, travellerId, refusal, onUpload
   const codes = preview.data?.codes ?? [];
   const qrPayload = codes.length === 1 ? codes[0].text : chosenCode;
   const numberError = save.error?.fields?.cardNumber?.message;
+  const isForGuard = save.error?.code === 'stale_revision';
   const isWorthRetrying = preview.error?.status === 401 || preview.error?.status >= 429;
   const lack =
     refusal ||
@@ -85,7 +86,7 @@ export default function CardUpload({ application, travellerId, refusal, onUpload
         error={numberError}
         onChange={(event) => setCardNumber(event.target.value)}
       />
-      {!numberError && <ErrorNotice error={save.error} />}
+      {!numberError && !isForGuard && <ErrorNotice error={save.error} />}
       <div className="action">
         <Button
           type="submit"

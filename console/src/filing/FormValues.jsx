@@ -22,8 +22,8 @@ export const FieldParts = ({ field, values }) =>
   ));
 
 const DEPARTURE_ADVICE = (
-  <span className="muted small">
-    Leave empty unless the traveller gave its mode and number too.
+  <span>
+    <strong>Leave empty</strong>, unless the traveller gave its mode and number too.
   </span>
 );
 
@@ -43,8 +43,8 @@ export default function FormValues({ application, filing, changedFields }) {
       <dl>
         {fields.filter(isShown).map((field) => (
           <FormRow key={field} label={FIELD_LABELS[field]} isChanged={changed.includes(field)}>
-            <FieldParts field={field} values={values} />
             {field === 'departureDate' && DEPARTURE_ADVICE}
+            <FieldParts field={field} values={values} />
             {missing.includes(field) && <Pill tone="bad">Missing: ask the traveller</Pill>}
           </FormRow>
         ))}

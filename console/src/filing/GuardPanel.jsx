@@ -1,3 +1,4 @@
+import { LOCKED_FIELDS } from '@arrival-card/core';
 import { TriangleAlert } from 'lucide-react';
 import Button from '../components/Button.jsx';
 import Difference from '../components/Difference.jsx';
@@ -21,6 +22,9 @@ function Item({ kind, name, field, before, after }) {
     <>
       <strong translate="no">{name ?? 'Everyone'}</strong>
       <Difference field={field} before={before} after={after} />
+      {LOCKED_FIELDS.includes(field) && (
+        <span className="muted small">Already submitted? This needs a new submission.</span>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { serverNow } from '../api/connection.js';
+import { useServerNow } from '../api/connection.js';
 import Exact from '../components/Exact.jsx';
 import Pill, { StatusPill } from '../components/Pill.jsx';
 import Table, { ReferenceLink } from '../components/Table.jsx';
@@ -20,14 +20,14 @@ function Holder({ hold }) {
   return hold.operatorId === operator.id ? <Pill tone="good">You</Pill> : hold.operatorEmail;
 }
 
-const columnsFor = (view) => ({
+const columnsFor = (view, now) => ({
   Reference: ({ id, reference }) => <ReferenceLink id={id} reference={reference} />,
   Travellers: ({ names }) => <Names names={names} />,
   Arrival: ({ arrivalDate, urgent }) => (
-    <span className="unbroken">
+    <span className="arrival unbroken">
       {formatDay(arrivalDate)}{' '}
       <span className={urgent && view === 'due' ? 'urgent' : 'muted'}>
-        {daysAway(arrivalDate, serverNow())}
+        {daysAway(arrivalDate, now)}
       </span>
     </span>
   ),
@@ -48,5 +48,5 @@ const columnsFor = (view) => ({
 });
 
 export default function ApplicationTable({ label, rows, view }) {
-  return <Table label={label} columns={columnsFor(view)} rows={rows} />;
+  return <Table label={label} columns={columnsFor(view, useServerNow())} rows={rows} />;
 }

@@ -1,6 +1,8 @@
-import { CalendarClock, Inbox, ListChecks, SearchX } from 'lucide-react';
+import { ArrowDown, CalendarClock, Inbox, ListChecks, SearchX } from 'lucide-react';
+import { useRef } from 'react';
 import { Link, useSearchParams } from 'react-router';
 import { useList } from '../api/queries.js';
+import Button from '../components/Button.jsx';
 import Empty from '../components/Empty.jsx';
 import Loaded from '../components/Loaded.jsx';
 import PageTitle from '../components/PageTitle.jsx';
@@ -40,16 +42,17 @@ const NO_MATCH = (
   </Empty>
 );
 
-function DueSection({ title, hint, rows, isCut }) {
+function DueSection({ title, hint, rows, isCut, aside, ref }) {
   if (rows.length === 0) return null;
   return (
-    <section className="stack tight" aria-label={title}>
+    <section ref={ref} className="stack tight" aria-label={title} tabIndex={-1}>
       <div className="row">
         <h2>
           {title} ({rows.length}
           {isCut && '+'})
         </h2>
-        <span className="muted small">{hint}</span>
+        <span className="muted small grow">{hint}</span>
+        {aside}
       </div>
       <ApplicationTable label={title} rows={rows} view="due" />
     </section>
@@ -58,6 +61,8 @@ function DueSection({ title, hint, rows, isCut }) {
 
 function DueWork() {
   const queue = useList('/queue');
+  const waitingRows = queue.data?.filter(({ waiting }) => waiting);
+  const waitingSection = useRef(null);
   return (
     <Loaded query={queue} empty={VIEWS.due.empty}>
       {(rows) => (
@@ -66,12 +71,20 @@ function DueWork() {
             title="To file"
             hint="Arrivals within a day first, then Ultra-Express, then by arrival date."
             rows={rows.filter(({ waiting }) => !waiting)}
-            isCut={queue.hasNextPage && !rows.at(-1).waiting}
+            isCut={queue.hasNextPage && waitingRows.length === 0}
+            aside={
+              waitingRows.length > 0 && (
+                <Button kind="chip" icon={ArrowDown} onClick={() => waitingSection.current.focus()}>
+                  {waitingRows.length} waiting for the traveller
+                </Button>
+              )
+            }
           />
           <DueSection
             title="Waiting for the traveller"
             hint="Each moves back up when the traveller answers or changes something."
-            rows={rows.filter(({ waiting }) => waiting)}
+            ref={waitingSection}
+            rows={waitingRows}
             isCut={queue.hasNextPage}
           />
         </>

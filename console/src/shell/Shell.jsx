@@ -58,12 +58,6 @@ export default function Shell() {
         </Button>
       </header>
       <main className="page stack">
-        {offline && (
-          <Notice tone="bad" role="alert">
-            <strong>Offline.</strong> What you see may be out of date, so don’t file from it. Trying
-            again…
-          </Notice>
-        )}
         <ErrorNotice error={signOut.error} />
         {failing > 0 && !isOnProblems && (
           <Notice tone="warn" action={<Link to="/problems">See what is failing</Link>}>
@@ -72,6 +66,12 @@ export default function Shell() {
         )}
         <Outlet />
       </main>
+      {offline && (
+        <Notice id="offline" tone="bad" role="alert">
+          <strong>Offline.</strong> What you see may be out of date, so don’t file from it. Trying
+          again…
+        </Notice>
+      )}
       <ScrollRestoration />
     </>
   );

@@ -6,7 +6,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: var(--space-2) var(--space-6);
-  margin: calc(-1 * var(--space-2)) calc(-1 * var(--space-4)) 0;
+  margin: 0 calc(-1 * var(--space-4));
   padding: var(--space-2) var(--space-4);
   border-bottom: 1px solid var(--line);
   background: var(--ground);
@@ -14,11 +14,13 @@
     gap: 0;
   }
   > .row {
-    flex-basis: 340px;
-    flex-wrap: nowrap;
+    flex: auto;
   }
   .pill {
     flex: none;
+  }
+  &:first-child {
+    margin-top: calc(-1 * var(--space-4));
   }
   &[data-alarm='true'] {
     border-color: var(--warn);
@@ -26,13 +28,14 @@
   }
 }
 .complete .action > span {
-  max-width: 240px;
+  flex: none;
+  width: 140px;
   line-height: 1.25;
 }
 
 .columns {
   display: grid;
-  grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  grid-template-columns: minmax(0, 1fr);
   align-items: start;
   gap: var(--space-3);
 }
@@ -146,8 +149,16 @@
   padding: 2px 0;
 }
 
-@media (width < 900px) {
+@media (width >= 900px) {
   .columns {
-    grid-template-columns: minmax(0, 1fr);
+    grid-template: auto 1fr / minmax(0, 3fr) minmax(0, 2fr);
+    > .beside {
+      grid-area: 1 / 2 / 3;
+    }
   }
+}
+
+.guard .choice {
+  flex-wrap: wrap;
+  row-gap: 0;
 }

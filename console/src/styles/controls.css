@@ -162,7 +162,8 @@ legend {
 
 .search {
   position: relative;
-  flex: 0 1 340px;
+  flex: 1 1 240px;
+  max-width: 340px;
   margin-left: auto;
   svg {
     position: absolute;

@@ -79,3 +79,14 @@
     display: none;
   }
 }
+
+#offline {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 1;
+  border-top: 2px solid;
+  border-radius: 0;
+}
+#root:has(#offline) {
+  padding-bottom: 40px;
+}

@@ -65,12 +65,12 @@ tbody tr {
   }
 }
 .reference {
+  color: var(--navy-light);
   font-weight: 700;
   white-space: nowrap;
-  text-decoration: none;
 }
-/* A row that holds nothing else to press opens its application from anywhere. */
-tr:not(:has(button)):has(.names) .reference::after {
+/* A row of the queue opens its application from anywhere. */
+tr:has(.names) .reference::after {
   content: '';
   position: absolute;
   inset: 0;
@@ -78,6 +78,9 @@ tr:not(:has(button)):has(.names) .reference::after {
 .names {
   font-weight: 500;
   overflow-wrap: anywhere;
+}
+td :is(.names, .exact) {
+  overflow-wrap: normal;
 }
 
 .entries > li {
@@ -164,5 +167,18 @@ dialog {
   }
   h2 {
     font-size: 1.1rem;
+  }
+}
+
+@media (width < 860px) {
+  th,
+  td {
+    padding-inline: 6px;
+    &:first-child {
+      padding-left: var(--space-3);
+    }
+  }
+  .arrival span {
+    display: block;
   }
 }

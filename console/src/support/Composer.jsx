@@ -1,4 +1,3 @@
-import { LANGUAGES } from '@arrival-card/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Send } from 'lucide-react';
 import { v4 as uuid } from 'uuid';
@@ -8,6 +7,7 @@ import Button from '../components/Button.jsx';
 import MessageField, { isSendable } from '../components/MessageField.jsx';
 import { ErrorNotice } from '../components/Notice.jsx';
 import { useStored } from '../session/stored.js';
+import { languageName } from '../text/format.js';
 import { messagesPath } from './useMessages.js';
 
 const REPLY_NAMES = {
@@ -26,7 +26,7 @@ function ReadyReplies({ application: { id, locale }, disabled, onChoose }) {
   });
   return (
     <div className="row tight" role="group" aria-label="Ready-made replies">
-      <span className="muted small">Ready-made, in {LANGUAGES[locale] ?? 'English'}:</span>
+      <span className="muted small">Ready-made, in {languageName(locale)}:</span>
       {replies.data?.items.map(({ key, english, body }) => (
         <Button
           key={key}

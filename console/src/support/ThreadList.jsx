@@ -1,11 +1,12 @@
 import { NavLink } from 'react-router';
-import { serverNow } from '../api/connection.js';
+import { useServerNow } from '../api/connection.js';
 import Exact from '../components/Exact.jsx';
 import Pill from '../components/Pill.jsx';
 import { Names } from '../queue/ApplicationTable.jsx';
 import { formatDay, waitedFor } from '../text/format.js';
 
 export default function ThreadList({ threads }) {
+  const now = useServerNow();
   return (
     <ul className="threads" aria-label="Conversations">
       {threads.map((thread) => (
@@ -17,7 +18,7 @@ export default function ThreadList({ threads }) {
                 <Exact>{thread.reference}</Exact> · {formatDay(thread.arrivalDate)}
               </span>
               {thread.unanswered && (
-                <Pill tone="accent">Waiting {waitedFor(thread.waitingSince, serverNow())}</Pill>
+                <Pill tone="accent">Waiting {waitedFor(thread.waitingSince, now)}</Pill>
               )}
             </span>
             <span className="excerpt muted" dir="auto">

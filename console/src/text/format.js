@@ -14,6 +14,9 @@ const momentFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Asia/Bangkok',
 });
 const relativeFormat = new Intl.RelativeTimeFormat('en', { numeric: 'auto' });
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+
+export const languageName = (locale) => languageNames.of(locale);
 
 export const formatDay = (date) => dayFormat.format(Date.parse(date));
 
