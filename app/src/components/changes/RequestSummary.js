@@ -19,7 +19,7 @@ export default function RequestSummary({ application, change }) {
       <Rows rows={differenceRows(change)} />
       {change.reason && (
         <Text variant="small" color={colors.errorText}>
-          {t('email.refundReason', { reason: change.reason })}
+          {t('common.reason', { reason: change.reason })}
         </Text>
       )}
     </Column>
