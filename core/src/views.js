@@ -10,7 +10,7 @@ import {
 } from './governmentForm.js';
 import { isWorkDue, openChanges } from './status.js';
 
-function sharedView({ refundReason, ...application }, rules) {
+export function sharedView({ refundReason, ...application }, rules) {
   return {
     ...application,
     changes: application.changes.map(({ fingerprint, ...change }) => change),
