@@ -1,4 +1,10 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { version } = require('../package.json');
+
+const LOCALES = path.join(__dirname, 'src/locales');
+const promptsIn = (language) => require(path.join(LOCALES, `${language}.json`)).permissions;
+const languages = readdirSync(LOCALES).map((name) => path.basename(name, '.json'));
 
 const ORANGE = '#FD501E';
 const NAVY = '#001233';
@@ -36,13 +42,21 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
   experiments: { baseUrl: '/app' },
+  locales: Object.fromEntries(
+    languages.map((language) => {
+      const { camera, photos } = promptsIn(language);
+      return [
+        language,
+        { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryAddUsageDescription: photos } },
+      ];
+    }),
+  ),
   extra: { hasMap: Boolean(mapsKey) },
   plugins: [
     [
       'expo-camera',
       {
-        cameraPermission:
-          'The camera reads the two lines at the foot of your passport. No picture is kept or sent.',
+        cameraPermission: promptsIn('en').camera,
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
@@ -51,7 +65,7 @@ module.exports = {
     [
       'expo-media-library',
       {
-        savePhotosPermission: 'Saves your arrival card to your photos when you ask.',
+        savePhotosPermission: promptsIn('en').photos,
         photosPermission: false,
         granularPermissions: [],
       },
@@ -60,7 +74,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NAVY }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-localization', { supportsRTL: true }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: { ios: languages } }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
   ],
 };

@@ -1,7 +1,15 @@
 const preset = require('jest-expo/jest-preset');
 
 // These reach Jest as ES modules, on top of those that the preset already transforms.
-const ES_MODULES = ['@gorhom', '@reduxjs', 'immer', 'react-redux', 'redux-saga', '@redux-saga'];
+const ES_MODULES = [
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'redux-saga',
+  '@redux-saga',
+  'country-to-currency',
+];
 const [untransformed, ...otherPatterns] = preset.transformIgnorePatterns;
 
 module.exports = {

@@ -78,7 +78,7 @@ function operatorClient(url) {
   return { ...client, issueCards };
 }
 
-async function newDevice(url, { locale = 'en', currency = 'USD' } = {}) {
+export async function newDevice(url, { locale = 'en', currency = 'USD' } = {}) {
   const { installToken: token } = await apiClient(url).post('/devices', { locale, currency });
   const { get, post } = apiClient(url, { authorization: `Bearer ${token}` });
 

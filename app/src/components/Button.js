@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ButtonFrame, RoundButton, TapCenter } from '../styles/controls';
-import { colors, gradients, shadows } from '../styles/theme';
+import { colors, gradients } from '../styles/theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -14,7 +14,7 @@ const KINDS = {
 };
 const fillsCell = { flexGrow: 1 };
 
-export default function Button({ kind = 'primary', label, icon, busy, disabled, onPress }) {
+export default function Button({ kind = 'primary', label, icon, busy, disabled, ...props }) {
   const { ink, fill, border } = KINDS[kind];
   return (
     <ButtonFrame
@@ -23,7 +23,7 @@ export default function Button({ kind = 'primary', label, icon, busy, disabled, 
       style={fillsCell}
       disabled={disabled || busy}
       aria-busy={busy}
-      onPress={onPress}
+      {...props}
     >
       {kind === 'primary' && (
         <LinearGradient {...gradients.button} style={StyleSheet.absoluteFill} />
@@ -51,7 +51,7 @@ export function TextButton({
   ...props
 }) {
   return (
-    <TapCenter aria-label={name} style={{ flexShrink: 1 }} {...props}>
+    <TapCenter aria-label={name} style={{ flexShrink: 1, maxWidth: '100%' }} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text
         variant="value"
@@ -68,7 +68,7 @@ export function TextButton({
 
 export function IconButton({ icon, label, ...props }) {
   return (
-    <RoundButton aria-label={label} style={shadows.raised} {...props}>
+    <RoundButton aria-label={label} {...props}>
       <Icon name={icon} size={22} />
     </RoundButton>
   );

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '../styles/layout';
 import { space } from '../styles/theme';
@@ -5,7 +7,9 @@ import Text from './Text';
 
 export function ListScreen({ children }) {
   const { top } = useSafeAreaInsets();
-  return <Page style={{ paddingTop: top }}>{children}</Page>;
+  // A browser keeps the other tab in the page, where the keyboard could still reach it.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return <Page style={{ paddingTop: top, display: hidden ? 'none' : 'flex' }}>{children}</Page>;
 }
 
 export function ListTitle({ children }) {

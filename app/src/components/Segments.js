@@ -5,7 +5,7 @@ import Text from './Text';
 
 const track = { padding: space.xs, borderRadius: radius.button, backgroundColor: colors.panel };
 const segment = { flex: 1, paddingHorizontal: space.xs, borderRadius: radius.field };
-const raised = { ...segment, ...shadows.raised, backgroundColor: colors.white };
+const raised = { ...segment, boxShadow: shadows.raised, backgroundColor: colors.white };
 
 export default function Segments({ options, value, onChange }) {
   return (

@@ -32,6 +32,8 @@ export default function Text({
     ...textStyle(language ?? appLanguage, variant),
     ...(color && { color }),
     flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
     textAlign: ALIGN[align ?? (dir === 'auto' ? 'auto' : 'start')],
     ...(Platform.OS !== 'web' && { writingDirection: dir }),
   };

@@ -1,4 +1,4 @@
-import { isRightToLeft, NO_SURNAME, OTHER_NATIONALITIES } from '@arrival-card/core';
+import { isRightToLeft, NO_SURNAME } from '@arrival-card/core';
 import moment from 'moment';
 import i18n, { languageData } from '.';
 
@@ -44,7 +44,8 @@ export const formatPrice = ({ priceMinor, currency, exponent }) =>
   }).format(priceMinor / 10 ** exponent);
 
 export const countryName = (code, language) =>
-  languageData(language).countries[code] ?? OTHER_NATIONALITIES[code] ?? code;
+  languageData(language).countries[code] ??
+  t(`nationalities.${code}`, { lng: language, defaultValue: code });
 
 const titleCase = (name) => name.toLowerCase().replace(/(^| )\S/g, (start) => start.toUpperCase());
 

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const STORAGE_FORMAT = 1;
-const PREFIX = 'arrival-card/';
+const PREFIX = 'arrival-card/records/';
 
 const keyOf = (collection, id) => `${PREFIX}${collection}/${id}`;
 const ownKeys = async () =>

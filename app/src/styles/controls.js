@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import Touchable from '../components/Touchable';
-import { colors, radius, space, TARGET } from './theme';
+import { colors, radius, shadows, space, TARGET } from './theme';
 
 export const TapRow = styled(Touchable)`
   flex-direction: row;
@@ -27,13 +27,15 @@ export const ButtonFrame = styled(TapCenter)`
 `;
 
 export const RoundButton = styled(TapCenter)`
+  box-shadow: ${shadows.raised};
+  elevation: 3;
   border-radius: ${radius.round}px;
   background-color: ${colors.white};
 `;
 
 export const ChipFrame = styled(TapCenter)`
   max-width: 100%;
-  padding: ${space.xs}px 14px;
+  padding: ${space.xs}px ${space.md}px;
   border-radius: ${TARGET / 2}px;
   background-color: ${({ $selected }) => ($selected ? colors.accentTint : colors.chip)};
 `;

@@ -46,7 +46,11 @@ export const Content = styled(Column)`
   padding: ${space.lg}px;
 `;
 
-export const Card = styled(Column).attrs({ style: shadows.card })`
+export const Card = styled(Column)`
+  box-shadow: ${shadows.card};
+  elevation: 3;
+  border-width: 1px;
+  border-color: ${colors.chip};
   background-color: ${colors.surface};
   border-radius: ${radius.card}px;
   padding: ${space.xl}px;
@@ -89,6 +93,8 @@ export const Sheet = styled.View`
 `;
 
 export const HeaderBar = styled(Row)`
+  z-index: 1;
+  box-shadow: ${shadows.raised};
   padding: ${space.md}px ${space.lg}px;
   background-color: ${colors.surface};
   border-bottom-left-radius: ${radius.header}px;

@@ -35,10 +35,10 @@ export const tones = {
 
 export const gradients = {
   flow: {
-    colors: [colors.navy, colors.navyLight, colors.accent],
-    // The orange stop lies past the corner, which keeps white text above 4.5:1 everywhere.
+    // It stops short of the accent, which keeps white text above 4.5:1 everywhere.
+    colors: [colors.navy, colors.navyLight, '#93402F'],
     start: { x: 0.2, y: 0 },
-    end: { x: 1.1, y: 1.35 },
+    end: { x: 0.8, y: 1 },
     locations: [0, 0.5, 1],
   },
   button: {
@@ -54,8 +54,8 @@ export const TARGET = 44;
 export const CONTENT_WIDTH = 560;
 
 export const shadows = {
-  card: { boxShadow: '0 6px 18px rgba(15, 23, 42, 0.09)' },
-  raised: { boxShadow: '0 2px 6px rgba(15, 23, 42, 0.16)' },
+  card: '0px 6px 18px rgba(15, 23, 42, 0.09)',
+  raised: '0px 2px 6px rgba(15, 23, 42, 0.16)',
 };
 
 export const type = {

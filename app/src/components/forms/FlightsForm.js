@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../i18n/format';
 import { Column, Divider, Spread } from '../../styles/layout';
 import { TextButton } from '../Button';
-import Field from '../fields/Field';
+
 import Notice from '../Notice';
 import Text from '../Text';
 import FlightLegFields from './FlightLegFields';
@@ -42,7 +42,6 @@ export default function FlightsForm({ form }) {
   const read = readFlightLegs(legs);
   return (
     <>
-      <Field {...form.bind('flightLegs')} label={t('fields.flightLegs')} />
       {legs.map((leg, index) => (
         <Column key={index}>
           {legs.length > 1 && (

@@ -2,6 +2,7 @@ import { entryFlightNumber, invalid, hasErrors } from '@arrival-card/core';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/CommonNotices';
 import ChipsField from '../../components/fields/ChipsField';
+import Field from '../../components/fields/Field';
 import AccommodationForm from '../../components/forms/AccommodationForm';
 import ContactForm from '../../components/forms/ContactForm';
 import FlightsForm from '../../components/forms/FlightsForm';
@@ -34,8 +35,10 @@ function ChangeDates({ form, expected, edit }) {
 }
 
 function ChangeFlight({ form, expected, edit }) {
+  const { t } = useTranslation();
   return (
     <>
+      <Field {...form.bind('flightLegs')} label={t('fields.flightLegs')} />
       <FlightsForm form={form} />
       {('arrivalDate' in edit || 'departureDate' in edit) && (
         <DateFields form={form} savedArrivalDate={expected.arrivalDate} />

@@ -15,9 +15,15 @@ export default function StillNeeded({ details }) {
   const forms = new Map();
   for (const { field, kind, travellerId } of missingDetails(details)) {
     const key = travellerId ?? kind;
-    forms.set(key, { kind, travellerId, fields: [...(forms.get(key)?.fields ?? []), field] });
+    forms.set(key, {
+      kind,
+      travellerId,
+      fields: [...(forms.get(key)?.fields ?? []), t(`fields.${field}`)],
+    });
   }
   if (forms.size === 0) return null;
+  const nameOf = (travellerId) =>
+    friendlyName(details.travellers.find(({ id }) => id === travellerId));
   return (
     <Card $gap="xs">
       <Heading>{t('tracker.stillNeeded')}</Heading>
@@ -25,10 +31,8 @@ export default function StillNeeded({ details }) {
         <ListRow
           key={key}
           icon="add"
-          title={fields.map((field) => t(`fields.${field}`)).join(', ')}
-          subtitle={
-            travellerId && friendlyName(details.travellers.find(({ id }) => id === travellerId))
-          }
+          title={travellerId ? nameOf(travellerId) : fields[0]}
+          subtitle={fields.slice(travellerId ? 0 : 1).join('\n')}
           onPress={() =>
             navigation.navigate('ChangeForm', {
               id: details.id,

@@ -109,6 +109,7 @@ export default function PaymentCard({ draft, details, update, ready, back }) {
             label={quote ? t('review.pay', { price: formatPrice(quote) }) : t('payment.title')}
             disabled={!ready || !quote}
             busy={checkout.busy}
+            testID="pay"
             onPress={pay}
           />
         </ButtonRow>

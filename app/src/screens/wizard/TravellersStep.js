@@ -1,4 +1,4 @@
-import { hasErrors, MAX_TRAVELLERS } from '@arrival-card/core';
+import { cleanCode, hasErrors, MAX_TRAVELLERS } from '@arrival-card/core';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -27,7 +27,7 @@ export default function TravellersStep({ draft, today, next, back }) {
           key={traveller.id}
           icon="person"
           title={friendlyName(traveller) || t('traveller.numbered', { number: index + 1 })}
-          subtitle={traveller.passportNo?.toUpperCase()}
+          subtitle={cleanCode(traveller.passportNo ?? '')}
           problem={hasErrors(travellerErrors(draft, traveller, today)) && t('traveller.incomplete')}
           onPress={() => open(traveller.id)}
         />

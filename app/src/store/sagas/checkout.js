@@ -23,7 +23,7 @@ async function uploadAndCapture(draft) {
 }
 
 /** Until the server says yes or no, the draft keeps its intent and cannot be edited. */
-export function* finishCheckout(draft) {
+function* finishCheckout(draft) {
   try {
     yield* accept(yield call(uploadAndCapture, draft));
   } catch (failure) {
