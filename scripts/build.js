@@ -55,6 +55,7 @@ await whenStale(
       'app/App.js',
       'app/index.js',
       'app/app.config.js',
+      'app/metro.config.js',
     ],
     saying: 'Building the app for the web. The first time takes about a minute…',
   },

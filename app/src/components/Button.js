@@ -4,6 +4,7 @@ import { ButtonFrame, RoundButton, TapCenter } from '../styles/controls';
 import { colors, gradients } from '../styles/theme';
 import Icon from './Icon';
 import Text from './Text';
+import memoControl from './memoControl';
 
 const KINDS = {
   primary: { ink: colors.white, fill: colors.accentStrong },
@@ -14,7 +15,7 @@ const KINDS = {
 };
 const fillsCell = { flexGrow: 1 };
 
-export default function Button({ kind = 'primary', label, icon, busy, disabled, ...props }) {
+function Button({ kind = 'primary', label, icon, busy, disabled, ...props }) {
   const { ink, fill, border } = KINDS[kind];
   return (
     <ButtonFrame
@@ -41,13 +42,12 @@ export default function Button({ kind = 'primary', label, icon, busy, disabled, 
 }
 
 /** `name` is what a screen reader says, where the label alone would not tell links apart. */
-export function TextButton({
+export const TextButton = memoControl(function TextButton({
   label,
   name,
   icon,
   color = colors.accentStrong,
   underline,
-  children,
   ...props
 }) {
   return (
@@ -61,10 +61,9 @@ export function TextButton({
       >
         {label}
       </Text>
-      {children}
     </TapCenter>
   );
-}
+});
 
 export function IconButton({ icon, label, ...props }) {
   return (
@@ -73,3 +72,5 @@ export function IconButton({ icon, label, ...props }) {
     </RoundButton>
   );
 }
+
+export default memoControl(Button);

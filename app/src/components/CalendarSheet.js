@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Calendar } from 'react-native-calendars';
+import Calendar from 'react-native-calendars/src/calendar';
 import { useDirection } from '../hooks/useDirection';
 import { formatDate, weekdayInitials } from '../i18n/format';
 import { TapCenter } from '../styles/controls';

@@ -6,6 +6,8 @@ import { StatusBanners } from './CommonNotices';
 import Header from './Header';
 import Scroller from './Scroller';
 
+// One element for every render, which React then skips.
+const banners = <StatusBanners />;
 const fill = { flex: 1 };
 const backdrop = { flex: 1, backgroundColor: colors.navy };
 
@@ -27,7 +29,7 @@ export default function FlowScreen({ page, children, ...frame }) {
   return (
     <FlowFrame {...frame}>
       <Scroller key={page}>
-        <StatusBanners />
+        {banners}
         {children}
       </Scroller>
     </FlowFrame>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { space, TARGET } from '../styles/theme';
 import { IconButton } from './Button';
 import Text from './Text';
 
-export default function Header({ title, onBack, closes }) {
+function Header({ title, onBack, closes }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -23,3 +24,5 @@ export default function Header({ title, onBack, closes }) {
     </HeaderBar>
   );
 }
+
+export default memo(Header);

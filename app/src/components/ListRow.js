@@ -3,9 +3,10 @@ import { Fill, Tile } from '../styles/layout';
 import { colors } from '../styles/theme';
 import Icon from './Icon';
 import Text from './Text';
+import memoControl from './memoControl';
 
 /** An icon, a title and a line under it. `end` replaces the chevron. */
-export default function ListRow({ icon, title, subtitle, problem, language, end, ...props }) {
+function ListRow({ icon, title, subtitle, problem, language, end, ...props }) {
   return (
     <TapRow {...props}>
       {icon && (
@@ -28,3 +29,5 @@ export default function ListRow({ icon, title, subtitle, problem, language, end,
     </TapRow>
   );
 }
+
+export default memoControl(ListRow);

@@ -1,5 +1,5 @@
 import { isRightToLeft } from '@arrival-card/core';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Platform, Text as NativeText } from 'react-native';
 import { LanguageContext } from '../i18n/LanguageContext';
 import { fontStyle } from '../styles/fonts';
@@ -17,15 +17,7 @@ export function textStyle(language, variant) {
 }
 
 /** `direction` is 'ltr' for codes, or 'auto' for what people wrote in any language. */
-export default function Text({
-  variant = 'body',
-  color,
-  align,
-  direction,
-  language,
-  style,
-  ...props
-}) {
+function Text({ variant = 'body', color, align, direction, language, style, ...props }) {
   const appLanguage = useContext(LanguageContext);
   const dir = direction ?? (isRightToLeft(appLanguage) ? 'rtl' : 'ltr');
   const own = {
@@ -43,3 +35,5 @@ export default function Text({
 export const Heading = (props) => (
   <Text role="heading" aria-level={2} variant="heading" {...props} />
 );
+
+export default memo(Text);

@@ -1,6 +1,7 @@
 import { hasErrors } from '@arrival-card/core';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { fieldErrorText } from '../i18n/format';
+import useStableCallback from './useStableCallback';
 
 /**
  * Connects fields to values that live elsewhere: a draft, or a half-made edit. `onChange` takes the
@@ -15,13 +16,9 @@ export default function useForm({
   showErrors = false,
 }) {
   const [attempts, setAttempts] = useState(showErrors ? 1 : 0);
-  const handlers = useRef(null);
-  useEffect(() => {
-    handlers.current = { onChange, onReset };
-  });
   // Stable, so that a keystroke redraws only its own field.
-  const set = useCallback((patch) => handlers.current.onChange(patch), []);
-  const reset = useCallback((name) => handlers.current.onReset(name), []);
+  const set = useStableCallback(onChange);
+  const reset = useStableCallback(onReset);
 
   return {
     values,

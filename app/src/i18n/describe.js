@@ -37,14 +37,14 @@ export const describeValue = (field, value) =>
 
 /** One row for each thing that a request changes. A row with no `before` has nothing to compare. */
 export function describeEdit({ before, after }) {
-  if (after.add) return [{ label: t('changes.added'), after: fullName(after.add) }];
-  if (after.remove) return [{ label: t('changes.removed'), after: fullName(before.add) }];
+  if (after.add) return [{ label: t('changes.added'), value: fullName(after.add) }];
+  if (after.remove) return [{ label: t('changes.removed'), value: fullName(before.add) }];
   return Object.keys(after)
     .filter((field) => !INCIDENTAL_FIELDS.includes(field))
     .map((field) => ({
       label: t(`fields.${field}`),
       before: describeValue(field, before[field]),
-      after: describeValue(field, after[field]),
+      value: describeValue(field, after[field]),
       spelt: SPELT_FIELDS.includes(field) && Boolean(before[field] && after[field]),
     }));
 }

@@ -17,16 +17,17 @@ import links from './links';
 import Tabs from './Tabs';
 
 const Stack = createStackNavigator();
+// Functions, so that each screen's code loads when it is first opened.
 const SCREENS = {
-  Tabs,
-  Wizard,
-  Traveller,
-  Tracker,
-  Changes,
-  ChangeForm,
-  Support,
-  CardViewer,
-  Privacy,
+  Tabs: () => Tabs,
+  Wizard: () => Wizard,
+  Traveller: () => Traveller,
+  Tracker: () => Tracker,
+  Changes: () => Changes,
+  ChangeForm: () => ChangeForm,
+  Support: () => Support,
+  CardViewer: () => CardViewer,
+  Privacy: () => Privacy,
 };
 const documentTitle = { enabled: false };
 
@@ -56,8 +57,8 @@ export default function Navigation() {
           animation: still ? 'none' : 'default',
         }}
       >
-        {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(SCREENS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -55,7 +55,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="MyCards" component={MyCards} />
-      <Tab.Screen name="Settings" component={Settings} />
+      <Tab.Screen name="Settings" getComponent={() => Settings} />
     </Tab.Navigator>
   );
 }

@@ -1,8 +1,9 @@
 import { formatDate } from '../../i18n/format';
 import CalendarSheet from '../CalendarSheet';
 import OpenerField from './OpenerField';
+import memoControl from '../memoControl';
 
-export default function CalendarField({ value, onSet, min, max, startAt, ...field }) {
+function CalendarField({ value, onSet, min, max, startAt, ...field }) {
   const renderChooser = (title, close) => {
     const pick = (date) => {
       onSet({ [field.name]: date });
@@ -26,3 +27,5 @@ export default function CalendarField({ value, onSet, min, max, startAt, ...fiel
     />
   );
 }
+
+export default memoControl(CalendarField, 'onSet');

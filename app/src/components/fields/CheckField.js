@@ -3,8 +3,9 @@ import { colors } from '../../styles/theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import Field from './Field';
+import memoControl from '../memoControl';
 
-export default function CheckField({ name, label, value, error, attempts, onSet }) {
+function CheckField({ name, label, value, error, attempts, onSet }) {
   return (
     <Field error={attempts > 0 ? error : undefined} attempts={attempts}>
       <TapRow
@@ -24,3 +25,5 @@ export default function CheckField({ name, label, value, error, attempts, onSet 
     </Field>
   );
 }
+
+export default memoControl(CheckField, 'onSet');

@@ -1,7 +1,7 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeValue } from '../../i18n/describe';
 import ListPicker from '../ListPicker';
+import memoControl from '../memoControl';
 import { CHOICES } from './choices';
 import OpenerField from './OpenerField';
 
@@ -35,4 +35,4 @@ function SelectField({ value, error, onSet, ...field }) {
   );
 }
 
-export default memo(SelectField);
+export default memoControl(SelectField, 'onSet');

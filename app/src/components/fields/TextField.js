@@ -1,5 +1,6 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import Input from '../Input';
+import memoControl from '../memoControl';
 import Field, { useFieldLabel } from './Field';
 
 /**
@@ -46,4 +47,4 @@ function TextField({
   );
 }
 
-export default memo(TextField);
+export default memoControl(TextField, 'onSet');

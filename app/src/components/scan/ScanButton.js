@@ -4,9 +4,10 @@ import { requestCameraPermission } from '../../services/scanner/permission';
 import Button from '../Button';
 import Notice from '../Notice';
 import ScanOverlay from './ScanOverlay';
+import memoControl from '../memoControl';
 
 /** Whatever goes wrong, the form under it stays open. `onScanned` takes the confirmed fields. */
-export default function ScanButton({ onScanned }) {
+function ScanButton({ onScanned }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [problem, setProblem] = useState(null);
@@ -38,3 +39,5 @@ export default function ScanButton({ onScanned }) {
     </>
   );
 }
+
+export default memoControl(ScanButton, 'onScanned');

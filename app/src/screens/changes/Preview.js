@@ -6,11 +6,12 @@ import {
   outdatedCards,
 } from '@arrival-card/core';
 import { useTranslation } from 'react-i18next';
-import { differenceRow, differenceRows } from '../../components/changes/differenceRows';
+
 import { OffDutyNotice, TravellerWarnings } from '../../components/CommonNotices';
 import Notice from '../../components/Notice';
 import Rows from '../../components/Rows';
 import Text, { Heading } from '../../components/Text';
+import { describeEdit } from '../../i18n/describe';
 import { formatDate, formatThaiTime, friendlyName } from '../../i18n/format';
 import { Card } from '../../styles/layout';
 import { colors } from '../../styles/theme';
@@ -24,12 +25,11 @@ function consequenceRows(t, current, next, context) {
     next.travellers.find(({ id }) => id === card.travellerId),
   );
   return [
-    needsFiling(next) &&
-      differenceRow({
-        label: t('changes.filingDate'),
-        before: needsFiling(current) ? filingDay(current) : undefined,
-        after: filingDay(next),
-      }),
+    needsFiling(next) && {
+      label: t('changes.filingDate'),
+      before: needsFiling(current) ? filingDay(current) : undefined,
+      value: filingDay(next),
+    },
     canCancel(next, context) && {
       label: t('cancel.until'),
       value: formatThaiTime(next.filingOpensAt),
@@ -50,7 +50,7 @@ function consequenceRows(t, current, next, context) {
 /** What a request changes, and what follows from it. `next` is the application once it is made. */
 export default function Preview({ current, next, difference, context }) {
   const { t } = useTranslation();
-  const rows = differenceRows(difference);
+  const rows = describeEdit(difference);
   const cost = { label: t('changes.cost'), value: t('changes.free'), color: colors.success };
   return (
     <Card testID="preview">

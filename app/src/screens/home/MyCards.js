@@ -56,7 +56,8 @@ export default function MyCards({ navigation }) {
     <ListScreen>
       <FlatList
         data={items}
-        initialNumToRender={4}
+        initialNumToRender={3}
+        windowSize={5}
         contentContainerStyle={list}
         renderItem={({ item }) =>
           item.status ? <ApplicationCard application={item} /> : <DraftCard draft={item} />
