@@ -30,10 +30,13 @@ function readJourney(input, details, { today, restoring }) {
   const legs = readFlightLegs(input.flightLegs);
   const errors = { ...trip.errors, ...legs.errors };
   const { arrivalDate } = trip.value;
-  const expiring = details.travellers.find((one) => !passportOutlastsArrival(one, arrivalDate));
+  const expiring =
+    !errors.arrivalDate &&
+    details.travellers.find((one) => !passportOutlastsArrival(one, arrivalDate));
   if (expiring)
-    errors.arrivalDate ??= { code: 'passport_expires', params: { name: fullName(expiring) } };
+    errors.arrivalDate = { code: 'passport_expires', params: { name: fullName(expiring) } };
   const timesAreStale =
+    !hasErrors(legs.errors) &&
     arrivalDate !== details.arrivalDate &&
     sameValue(legs.value, details.flightLegs) &&
     landingDate(legs.value) !== arrivalDate;

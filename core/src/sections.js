@@ -85,8 +85,8 @@ export function readTrip(input, { today, savedArrivalDate }) {
   const error =
     value.arrivalDate !== savedArrivalDate && arrivalDateError(value.arrivalDate, today);
   if (error) errors.arrivalDate = error;
-  if (value.departureDate && value.departureDate < value.arrivalDate) {
-    errors.departureDate ??= { code: 'departure_before_arrival' };
+  if (!errors.departureDate && value.departureDate && value.departureDate < value.arrivalDate) {
+    errors.departureDate = { code: 'departure_before_arrival' };
   }
   return { value, errors };
 }
@@ -100,9 +100,9 @@ export const passportExpiresSoon = (traveller, arrivalDate) =>
 
 export function readTraveller(input, { today, arrivalDate }) {
   const { value, errors } = readFields(TRAVELLER, input);
-  if (value.birthDate > today) errors.birthDate ??= { code: 'birth_future' };
-  if (arrivalDate && !passportOutlastsArrival(value, arrivalDate)) {
-    errors.passportExpiry ??= { code: 'passport_expired' };
+  if (!errors.birthDate && value.birthDate > today) errors.birthDate = { code: 'birth_future' };
+  if (arrivalDate && !errors.passportExpiry && !passportOutlastsArrival(value, arrivalDate)) {
+    errors.passportExpiry = { code: 'passport_expired' };
   }
   return { value, errors };
 }
