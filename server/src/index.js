@@ -10,6 +10,8 @@ import { connectGateway } from './payments/gateway.js';
 import { loadPrices } from './payments/prices.js';
 import { readSettings, rulesOf, SetupError } from './settings.js';
 
+const CLOSE_GRACE = 2000;
+
 async function listen(app, { HOST: host, PORT: port }) {
   await app.ready();
   try {
@@ -67,7 +69,10 @@ export async function startServer({
       services,
       runDueWork: worker.runDueWork,
       async close() {
+        // Browsers keep spare connections open, which would hold the server for a minute.
+        const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSE_GRACE);
         await Promise.all([app.close(), worker.stop()]);
+        clearTimeout(cutOff);
         await services.documents.stop();
         await database.db.destroy();
       },
