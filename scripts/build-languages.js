@@ -5,7 +5,7 @@ import { COUNTRY_REGIONS, LANGUAGES } from '#core';
 
 const source = new URL('../app/src/', import.meta.url);
 const folder = new URL('generated/languages/', source);
-const MOMENT_LOCALES = { en: 'en-gb', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw' };
+const MOMENT_LOCALES = { en: 'en-gb', pt: 'pt-br', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw' };
 
 function languageModule(code) {
   const names = new Intl.DisplayNames(code, { type: 'region' });

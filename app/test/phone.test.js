@@ -81,7 +81,7 @@ test('the Tracker, the thread, a half-made edit and the cards all open from stor
   expect(await screen.findByText('Change not sent yet')).toBeOnTheScreen();
 });
 
-test.each(['{"format":1,"val', '{"format":2,"value":{}}'])(
+test.each(['{"format":1,"val', '{"format":2,"value":{}}', '{"format":1,"value":null}'])(
   'the unreadable record %s costs only itself, and is left alone',
   async (text) => {
     await openApp({ overwritten: { [keyIn('drafts')]: text } });

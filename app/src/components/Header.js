@@ -17,7 +17,14 @@ function Header({ title, onBack, closes }) {
         label={t(closes ? 'common.close' : 'common.goBack')}
         onPress={onBack}
       />
-      <Text role="heading" aria-level={1} variant="heading" align="center" style={{ flex: 1 }}>
+      <Text
+        role="heading"
+        aria-level={1}
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={{ flex: 1 }}
+      >
         {title}
       </Text>
       <View style={{ width: TARGET / 2 }} />

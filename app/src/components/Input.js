@@ -1,5 +1,6 @@
 import { useContext, useState } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+import { directionProps } from '../hooks/useDirection';
 import { LanguageContext } from '../i18n/LanguageContext';
 import { FieldBox } from '../styles/controls';
 import { colors, space } from '../styles/theme';
@@ -30,10 +31,10 @@ export default function Input({
 }) {
   const language = useContext(LanguageContext);
   const [active, setActive] = useState(false);
-  const leftToRight = Platform.OS === 'web' ? { dir: 'ltr' } : { textAlign: 'left' };
+  const leftToRight = anyDirection ? {} : directionProps('ltr');
   const { lineHeight, ...font } = textStyle(anyDirection ? language : 'en', code ? 'code' : 'body');
   return (
-    <FieldBox $active={active} $invalid={invalid}>
+    <FieldBox $active={active} $invalid={invalid} {...leftToRight}>
       {icon && <Icon name={icon} color={colors.muted} />}
       <Control
         aria-label={label}
@@ -46,7 +47,7 @@ export default function Input({
           setActive(false);
           onBlur?.();
         }}
-        {...(!anyDirection && leftToRight)}
+        dir={leftToRight.dir}
         {...props}
       />
     </FieldBox>

@@ -1,20 +1,37 @@
-import { isRightToLeft, NO_SURNAME } from '@arrival-card/core';
+import { isRightToLeft, MINUTE, NO_SURNAME } from '@arrival-card/core';
 import moment from 'moment';
 import i18n, { languageData } from '.';
 
 const THAI_OFFSET_MINUTES = 7 * 60;
 const t = (...args) => i18n.t(...args);
 
-const print = (time, pattern) =>
-  time.locale(languageData().momentLocale).format(t(`format.${pattern}`));
+// Previews and lists print the same few dates at every keystroke and tick.
+const printed = new Map();
+
+function print(clockTime, pattern) {
+  const key = `${i18n.language} ${pattern} ${clockTime}`;
+  if (!printed.has(key)) {
+    printed.set(
+      key,
+      moment
+        .utc(clockTime)
+        .locale(languageData().momentLocale)
+        .format(t(`format.${pattern}`)),
+    );
+  }
+  return printed.get(key);
+}
+
+const printAt = (time, offsetMinutes) =>
+  print(+new Date(time) + offsetMinutes * MINUTE, 'dateTime');
 
 /** `pattern` is a key of `format` in the locale files. */
-export const formatDate = (date, pattern = 'weekdayDate') => print(moment.utc(date), pattern);
+export const formatDate = (date, pattern = 'weekdayDate') => print(date, pattern);
 
-export const formatPhoneTime = (time) => print(moment(time), 'dateTime');
+export const formatPhoneTime = (time) => printAt(time, moment(time).utcOffset());
 
 export const formatThaiTime = (time) =>
-  t('format.thaiTime', { time: print(moment(time).utcOffset(THAI_OFFSET_MINUTES), 'dateTime') });
+  t('format.thaiTime', { time: printAt(time, THAI_OFFSET_MINUTES) });
 
 /** Thailand's time, and under it the phone's where that differs. */
 export function formatBothTimes(time) {
@@ -25,7 +42,7 @@ export function formatBothTimes(time) {
 export const weekdayInitials = () => moment.localeData(languageData().momentLocale).weekdaysMin();
 
 export function formatCountdown(milliseconds) {
-  const left = moment.duration(Math.max(milliseconds, 60_000));
+  const left = moment.duration(Math.max(milliseconds, MINUTE));
   const days = Math.floor(left.asDays());
   const parts =
     days > 0 ? { days, hours: left.hours() } : { hours: left.hours(), minutes: left.minutes() };

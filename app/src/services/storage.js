@@ -8,16 +8,20 @@ const keyOf = (collection, id) => `${PREFIX}${collection}/${id}`;
 const ownKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
-async function readRecord(key) {
+async function readRecord(key, isWhole) {
   const { format, value } = JSON.parse(await AsyncStorage.getItem(key));
-  if (format !== STORAGE_FORMAT) throw new Error(`Unknown storage format ${format}`);
+
   const [collection, id] = key.slice(PREFIX.length).split('/');
+  if (format !== STORAGE_FORMAT || !isWhole(collection, value))
+    throw new Error('Unreadable record');
   return { collection, id, value };
 }
 
 /** Gives `{ records, unreadable }`. Unreadable records are left where they are. */
-export async function readAll() {
-  const results = await Promise.allSettled((await ownKeys()).map(readRecord));
+export async function readAll(isWhole) {
+  const results = await Promise.allSettled(
+    (await ownKeys()).map((key) => readRecord(key, isWhole)),
+  );
   const records = results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
   return { records, unreadable: results.length - records.length };
 }

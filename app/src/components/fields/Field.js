@@ -2,13 +2,14 @@ import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { Column, Spread } from '../../styles/layout';
-import { colors } from '../../styles/theme';
+import { colors, space } from '../../styles/theme';
 import { TextButton } from '../Button';
 import { RevealContext } from '../Scroller';
 import Text from '../Text';
 
 // Keeps the 44-point target without making the label's line taller.
-const overhang = { marginVertical: -13, flexShrink: 1 };
+const overhang = { marginVertical: -13, flexShrink: 1, maxWidth: '100%' };
+const wrapped = { rowGap: space.sm };
 
 export function useFieldLabel({ name, label, optional }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export default function Field({ name, label, hint, error, attempts, onReset, chi
   return (
     <Column ref={view} $gap="sm">
       {label && (
-        <Spread>
+        <Spread style={wrapped}>
           <Text variant="label">{label}</Text>
           {onReset && (
             <TextButton

@@ -8,8 +8,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldErrorText } from '../../i18n/format';
+import { Cell, Wrap } from '../../styles/layout';
 import Button from '../Button';
-import ButtonRow from '../ButtonRow';
 import CalendarField from '../fields/CalendarField';
 import TextField from '../fields/TextField';
 import Notice from '../Notice';
@@ -83,10 +83,14 @@ export default function FlightLegFields({ leg, errors, attempts, arrivalDate, on
       {looksLikeBookingReference(typed) && (
         <Notice tone="warning" text={t('flights.bookingReference')} />
       )}
-      <ButtonRow min={100}>
-        <TextField {...bind('origin')} {...CODE_INPUT} hint={t('flights.airportHint')} />
-        <TextField {...bind('destination')} {...CODE_INPUT} />
-      </ButtonRow>
+      <Wrap style={{ alignItems: 'flex-start' }}>
+        <Cell $min={110}>
+          <TextField {...bind('origin')} {...CODE_INPUT} hint={t('flights.airportHint')} />
+        </Cell>
+        <Cell $min={110}>
+          <TextField {...bind('destination')} {...CODE_INPUT} />
+        </Cell>
+      </Wrap>
       <CalendarField
         optional
         name="landingDate"

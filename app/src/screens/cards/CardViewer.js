@@ -84,7 +84,7 @@ function CardViewer({ application }) {
             <QrCode payload={card.qrPayload} label={qrLabel} />
           </View>
         </GestureDetector>
-        <ButtonRow min={110}>
+        <ButtonRow>
           <Button
             icon="fullscreen"
             label={t('cards.fullScreen')}

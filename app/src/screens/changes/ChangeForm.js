@@ -38,7 +38,13 @@ function ChangeForm({ application, navigation, route: { params: target } }) {
       {open && !gone && (
         <>
           <ChangeFields {...{ target, form, expected, edit }} />
-          {!awaitsForm && <Preview current={expected} {...{ next, difference, context }} />}
+          {!awaitsForm && (
+            <Preview
+              typedInto={target.kind !== 'dates'}
+              current={expected}
+              {...{ next, difference, context }}
+            />
+          )}
           <ErrorNotice error={error} />
           <ButtonRow>
             <Button kind="glass" label={t('common.back')} onPress={navigation.goBack} />

@@ -5,6 +5,7 @@ import {
   needsFiling,
   outdatedCards,
 } from '@arrival-card/core';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OffDutyNotice, TravellerWarnings } from '../../components/CommonNotices';
@@ -48,7 +49,7 @@ function consequenceRows(t, current, next, context) {
 }
 
 /** What a request changes, and what follows from it. `next` is the application once it is made. */
-export default function Preview({ current, next, difference, context }) {
+const PreviewCard = memo(function PreviewCard({ current, next, difference, context }) {
   const { t } = useTranslation();
   const rows = describeEdit(difference);
   const cost = { label: t('changes.cost'), value: t('changes.free'), color: colors.success };
@@ -71,4 +72,10 @@ export default function Preview({ current, next, difference, context }) {
       )}
     </Card>
   );
+});
+
+/** In a form that is `typedInto`, the keystroke is drawn first and the preview just after. */
+export default function Preview(props) {
+  const deferred = useDeferredValue(props.typedInto ? props : null);
+  return <PreviewCard {...(deferred ?? props)} />;
 }

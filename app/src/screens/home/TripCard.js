@@ -45,7 +45,7 @@ export default function TripCard({ details, icon, status, rows, onPress, childre
         </Wrap>
         <Rows rows={[arrival, ...rows]} />
       </Touchable>
-      <ButtonRow min={88}>{children}</ButtonRow>
+      <ButtonRow links>{children}</ButtonRow>
     </Card>
   );
 }

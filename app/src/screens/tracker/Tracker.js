@@ -68,7 +68,7 @@ function Tracker({ application, navigation }) {
       ))}
       {requests.filter(isNews).map(requestCard)}
       {needsFiling(application) && <OffDutyNotice details={application} context={context} />}
-      {hasWrongCard && arrivesWithinADay(expected.arrivalDate, now) && (
+      {changeable && hasWrongCard && arrivesWithinADay(expected.arrivalDate, now) && (
         <Notice tone="warning" text={t('tracker.updateYourself')} actions={[officialSiteLink]} />
       )}
       {cards.length > 0 && (

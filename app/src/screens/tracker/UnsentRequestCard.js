@@ -41,7 +41,7 @@ export default function UnsentRequestCard({ application, item }) {
       ) : (
         <Text variant="small">{t('tracker.notSentYet')}</Text>
       )}
-      <ButtonRow min={100}>
+      <ButtonRow links>
         <TextButton
           icon="delete-outline"
           label={t('common.delete')}

@@ -7,9 +7,25 @@ import { drafts, restored, saved, session, STORED } from '../slices';
 const RETRY_DELAY = 3000;
 const COLLECTIONS = Object.keys(STORED);
 
+const hasDetails = (value) =>
+  Boolean(value?.travellers?.map && value.flightLegs?.map && value.accommodation);
+
+// Valid JSON of the wrong shape would take a whole screen down with it.
+const IS_WHOLE = {
+  drafts: hasDetails,
+  applications: (value) =>
+    hasDetails(value) && Boolean(value.timeline && value.changes && value.cards && value.rules),
+  outbox: (value) => Boolean(value?.body),
+  threads: Array.isArray,
+  unread: Array.isArray,
+};
+
 /** Loads what the phone holds, and gives the state that matches it. */
 export function* restore() {
-  const { records, unreadable } = yield call(readAll);
+  const { records, unreadable } = yield call(
+    readAll,
+    (collection, value) => IS_WHOLE[collection]?.(value) ?? true,
+  );
   const collections = {};
   for (const { collection, id, value } of records) (collections[collection] ??= {})[id] = value;
   yield put(restored(collections));

@@ -1,3 +1,4 @@
+import { DAY } from '@arrival-card/core';
 import { AppState } from 'react-native';
 import { buffers, channel, eventChannel } from 'redux-saga';
 import {
@@ -12,6 +13,7 @@ import {
   takeEvery,
 } from 'redux-saga/effects';
 import * as api from '../../services/api';
+import { now } from '../../services/clock';
 import { watchConnectivity } from '../../services/connectivity';
 import { deviceProfile } from '../../services/device';
 import { device, session, syncRequested, unread } from '../slices';
@@ -49,7 +51,9 @@ function* readEvents() {
   const watching = yield select((state) => state.session.watching);
   const isOnScreen = (event) =>
     replies.includes(event) && watching?.thread && watching.id === event.applicationId;
-  const news = items.filter((event) => !isOnScreen(event));
+  // With no cursor, as after a reinstall, the feed starts with history that is no longer news.
+  const isHistory = ({ at }) => after === undefined && now() - Date.parse(at) > DAY;
+  const news = items.filter((event) => !isOnScreen(event) && !isHistory(event));
   for (const reply of replies.filter((event) => !isOnScreen(event))) yield* markUnread(reply);
   if (cursor !== after) yield put(device.put({ cursor }));
   return more ? [...news, ...(yield* readEvents())] : news;
