@@ -31,6 +31,7 @@ for (const language of TOURS) {
       await phone.open();
       await see('empty');
       await reachReview(phone, server.day(10), see);
+      await expect(phone.text('1 Rama 1 Rd')).toHaveCSS('direction', 'ltr');
       await pay(phone, 'payment.approve', see);
       await expect(phone.status()).toContainText(t('status.scheduled'));
       await see('tracker');

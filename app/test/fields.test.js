@@ -37,13 +37,9 @@ test('a date pasted over another replaces it', () => {
 
 test('the countdown gives days and hours, then hours and minutes', () => {
   const minutes = [1440 * 40 + 60, 1440, 125, 5, -3];
-  expect(minutes.map((count) => formatCountdown(count * 60_000))).toEqual([
-    '40 days 1 hour',
-    '1 day 0 hours',
-    '2 hours 5 minutes',
-    '5 minutes',
-    '1 minute',
-  ]);
+  expect(minutes.map((count) => formatCountdown(count * 60_000).replaceAll('\u00a0', ' '))).toEqual(
+    ['40 days 1 hour', '1 day 0 hours', '2 hours 5 minutes', '5 minutes', '1 minute'],
+  );
 });
 
 test('a search puts exact matches first and ignores accents', () => {

@@ -5,11 +5,14 @@ import { LanguageContext } from '../i18n/LanguageContext';
 import { fontStyle } from '../styles/fonts';
 import { colors, type } from '../styles/theme';
 
-// Phones swap left and right in a mirrored layout; browsers have their own words for that.
-const ALIGN =
-  Platform.OS === 'web'
-    ? { start: 'start', end: 'end', center: 'center' }
-    : { start: 'left', end: 'right', center: 'center', auto: 'auto' };
+const IS_WEB = Platform.OS === 'web';
+const ONLY_LATIN = /^[ -~\n·–…]+$/;
+
+function alignment(align, rightToLeft) {
+  if (align === 'center' || align === 'auto') return IS_WEB && align === 'auto' ? undefined : align;
+  // Phones swap left and right in a mirrored layout by themselves.
+  return (align === 'start') === (IS_WEB && rightToLeft) ? 'right' : 'left';
+}
 
 export function textStyle(language, variant) {
   const { size, weight, color = colors.text } = type[variant];
@@ -19,15 +22,17 @@ export function textStyle(language, variant) {
 /** `direction` is 'ltr' for codes, or 'auto' for what people wrote in any language. */
 function Text({ variant = 'body', color, align, direction, language, style, ...props }) {
   const appLanguage = useContext(LanguageContext);
-  const dir = direction ?? (isRightToLeft(appLanguage) ? 'rtl' : 'ltr');
+  const rightToLeft = isRightToLeft(appLanguage);
+  // In a right-to-left line, '1 Rama 1 Rd' would read 'Rama 1 Rd 1'.
+  const dir = direction ?? (rightToLeft && !ONLY_LATIN.test(props.children) ? 'rtl' : 'ltr');
   const own = {
     ...textStyle(language ?? appLanguage, variant),
     ...(color && { color }),
     flexShrink: 1,
     minWidth: 0,
     maxWidth: '100%',
-    textAlign: ALIGN[align ?? (dir === 'auto' ? 'auto' : 'start')],
-    ...(Platform.OS !== 'web' && { writingDirection: dir }),
+    textAlign: alignment(align ?? (dir === 'auto' ? 'auto' : 'start'), rightToLeft),
+    ...(!IS_WEB && { writingDirection: dir }),
   };
   return <NativeText dir={dir} lang={language} style={[own, style]} {...props} />;
 }

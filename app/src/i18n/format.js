@@ -48,7 +48,7 @@ export function formatCountdown(milliseconds) {
     days > 0 ? { days, hours: left.hours() } : { hours: left.hours(), minutes: left.minutes() };
   return Object.entries(parts)
     .filter(([, count], index) => count > 0 || index > 0)
-    .map(([unit, count]) => t(`units.${unit}`, { count }))
+    .map(([unit, count]) => t(`units.${unit}`, { count }).replace(' ', '\u00a0'))
     .join(' ');
 }
 
