@@ -73,7 +73,7 @@ export async function startServer({
         const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSE_GRACE);
         await Promise.all([app.close(), worker.stop()]);
         clearTimeout(cutOff);
-        await services.documents.stop();
+        services.documents.stop();
         await database.db.destroy();
       },
     };

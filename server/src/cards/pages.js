@@ -1,5 +1,4 @@
-// Turns an uploaded file into pictures of its pages. Runs in the reader's thread.
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+// Turns an uploaded file into pictures of its pages. Runs in the reader's process.
 import sharp from 'sharp';
 import { MAX_MEGAPIXELS, MAX_PAGES } from './limits.js';
 
@@ -27,7 +26,7 @@ export function typeOf(bytes) {
 }
 
 export async function* pdfPages(bytes) {
-  pdfium ??= await PDFiumLibrary.init();
+  pdfium ??= await (await import('@hyzyla/pdfium')).PDFiumLibrary.init();
   const document = await pdfium.loadDocument(bytes);
   try {
     if (document.getPageCount() > MAX_PAGES) {

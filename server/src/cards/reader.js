@@ -1,39 +1,53 @@
+// Files are read in a process of their own. It needs more memory than the rest of the server,
+// which a thread would never fully give back, and a file that crashes it harms nothing else.
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { RuleError } from '#core';
 
 const READ_TIMEOUT = 30_000;
-// The thread holds a lot of memory, so it ends when no more files come.
 const IDLE_TIMEOUT = 30_000;
+const SCRIPT = new URL('./readerProcess.js', import.meta.url);
+const OPTIONS = {
+  execArgv: [],
+  serialization: 'advanced',
+  stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+};
 
 /** `read(bytes, { preview })` gives `{ type, codes, pages }`. Files are read one at a time. */
 export function createDocumentReader() {
-  let thread;
+  let reader;
   let idleTimer;
   let lastRead = Promise.resolve();
 
-  async function stop() {
+  function stop() {
     clearTimeout(idleTimer);
-    const stopping = thread;
-    thread = undefined;
-    await stopping?.terminate();
+    reader?.child.kill('SIGKILL');
+    reader = undefined;
+  }
+
+  function start() {
+    const child = fork(SCRIPT, OPTIONS);
+    const ended = new AbortController();
+    const onEnd = () => ended.abort();
+    child.on('error', onEnd).on('exit', onEnd);
+    return { child, ended: ended.signal };
   }
 
   async function ask(task) {
     clearTimeout(idleTimer);
-    // sharp has to be loaded by the main thread too, or it is unloaded with the worker's.
-    await import('sharp');
-    thread ??= new Worker(new URL('./readerThread.js', import.meta.url), { execArgv: [] });
-    thread.postMessage(task);
+    if (!reader || reader.ended.aborted) reader = start();
+    const { child, ended } = reader;
+    const readTimer = setTimeout(stop, READ_TIMEOUT);
     try {
-      const [answer] = await once(thread, 'message', { signal: AbortSignal.timeout(READ_TIMEOUT) });
-      idleTimer = setTimeout(stop, IDLE_TIMEOUT).unref();
-      return answer;
+      child.send(task);
+      return (await once(child, 'message', { signal: ended }))[0];
     } catch (error) {
-      await stop();
       if (error.name !== 'AbortError') throw error;
-      const message = `The file could not be read in ${READ_TIMEOUT / 1000} seconds.`;
+      const message = `Reading the file failed, or took over ${READ_TIMEOUT / 1000} seconds.`;
       return { refusal: { code: 'unreadable_file', message, status: 422 } };
+    } finally {
+      clearTimeout(readTimer);
+      idleTimer = setTimeout(stop, IDLE_TIMEOUT).unref();
     }
   }
 

@@ -6,13 +6,15 @@ export function toPage(rows, cursorOf, toItem) {
   return rows.length > PAGE_SIZE ? { items, next: cursorOf(rows[PAGE_SIZE - 1]) } : { items };
 }
 
-/** One page of `query`, in the order of a text key. Rows without the key are left out. */
-export async function pageByKey(query, column, after, toItem) {
-  const rows = await query
+export const limitedByKey = (query, column, after) =>
+  query
     .where(column, '>', after ?? '')
     .orderBy(column)
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .limit(PAGE_SIZE + 1);
+
+/** One page of `query`, in the order of a text key. Rows without the key are left out. */
+export async function pageByKey(query, column, after, toItem) {
+  const rows = await limitedByKey(query, column, after).execute();
   return toPage(rows, (row) => row[column], toItem);
 }
 

@@ -1,6 +1,6 @@
 import { field, fullName, toIso } from '#core';
 import { findRecord, targetOf } from '../applications/records.js';
-import { pageByKey } from '../db/pages.js';
+import { limitedByKey, pageByKey } from '../db/pages.js';
 import { deviceLanguage } from '../devices/language.js';
 import { PAGE, read } from '../http/input.js';
 import { readyReplies } from '../translations.js';
@@ -36,14 +36,18 @@ export async function operatorSupportRoutes(app, { services }) {
   app.register(supportRoutes, { services });
 
   app.get('/inbox', ({ query }) => {
-    const threads = db
+    const { after } = read(PAGE, query);
+    // The page is chosen before the join, or PostgreSQL would join every thread and then sort.
+    const page = db
       .selectFrom('applications')
+      .select(['serial', 'messageCount', 'document', 'waitingSince', 'inboxKey']);
+    const threads = db
+      .selectFrom(limitedByKey(page, 'inboxKey', after).as('page'))
       .innerJoin('messages', (last) =>
         last.onRef('application', '=', 'serial').onRef('position', '=', 'messageCount'),
       )
-      .selectAll('messages')
-      .select(['document', 'waitingSince', 'inboxKey']);
-    return pageByKey(threads, 'inboxKey', read(PAGE, query).after, threadView);
+      .selectAll();
+    return pageByKey(threads, 'inboxKey', after, threadView);
   });
 
   app.get('/replies', async ({ query, operator }) => {
