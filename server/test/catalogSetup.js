@@ -1,28 +1,20 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
 import Fastify from 'fastify';
-import { Kysely, SqliteDialect } from 'kysely';
-import {
-  catalogMigration,
-  catalogRoutes,
-  importFlights,
-  importPlaces,
-} from '../src/catalog/index.js';
+import { catalogRoutes, importFlights, importPlaces } from '../src/catalog/index.js';
+import { openDatabase } from '../src/db/index.js';
+import { afterTest, scratchFolder, testSettings } from './support/server.js';
 
 async function emptyDatabase(t) {
-  const db = new Kysely({ dialect: new SqliteDialect({ database: new Database(':memory:') }) });
-  t.after(() => db.destroy());
-  await catalogMigration.up(db);
+  const { db } = await openDatabase(await testSettings(t));
+  afterTest(t, () => db.destroy());
   return db;
 }
 
 /** The catalog's routes and importers on an empty database. The importers take a file's content. */
 export async function openCatalog(t) {
   const db = await emptyDatabase(t);
-  const folder = await mkdtemp(join(tmpdir(), 'catalog-'));
-  t.after(() => rm(folder, { recursive: true }));
+  const folder = scratchFolder(t);
   const app = Fastify();
   app.setErrorHandler(({ status = 500, fields }, request, reply) =>
     reply.code(status).send({ fields }),
