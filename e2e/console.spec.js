@@ -147,3 +147,14 @@ test('a postponed trip returns to the queue when its new window opens', async ({
   const withCards = (await server.emails()).filter(({ attachments }) => attachments.length > 0);
   expect(withCards.map(({ to }) => to)).toEqual([application.email, application.email]);
 });
+
+test('signing out leaves no traveller’s details in the browser', async ({ browser, server }) => {
+  const { reference, travellers } = await paidApplication(server);
+  const operator = await openConsole(browser, server);
+  const stored = () => operator.page.evaluate(() => JSON.stringify(localStorage));
+  await operator.open(reference);
+  await expect.poll(stored).toContain(travellers[0].passportNo);
+  await operator.button('Sign out').click();
+  await expect(operator.button('Sign in')).toBeVisible();
+  expect(await stored()).toBe('{}');
+});

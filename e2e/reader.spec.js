@@ -1,8 +1,8 @@
 // The page that phones run in a WebView, against Chromium's fake camera. No server takes part.
-import { chromium, expect, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { scannerHtml } from '../scripts/build-scanner.js';
-import { findChromium } from '../scripts/chromium.js';
-import { td3Lines, withWrongCheckDigit, writePassportVideo } from './support/passport-image.js';
+import { launchFacing } from './support/camera.js';
+import { td3Lines, withWrongCheckDigit } from './support/passport-image.js';
 
 const ORIGIN = 'https://localhost/';
 const LINES = td3Lines({
@@ -30,18 +30,8 @@ function standInForTheApp() {
   navigator.mediaDevices.getUserMedia = async (wish) => (window.stream = await open(wish));
 }
 
-async function scan(lines, { view, answer = 'allow' } = {}) {
-  const video = test.info().outputPath('passport.mjpeg');
-  await writePassportVideo(video, lines, view);
-  browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      '--disable-background-networking',
-      '--use-fake-device-for-media-stream',
-      `--use-fake-ui-for-media-stream=${answer}`,
-      `--use-file-for-fake-video-capture=${video}`,
-    ],
-  });
+async function scan(lines, camera) {
+  browser = await launchFacing(lines, camera);
   const page = await browser.newPage({ viewport: { width: 390, height: 700 } });
   const requests = [];
   await page.route('**', (route) => {

@@ -1,7 +1,6 @@
-import { chromium } from '@playwright/test';
-import { findChromium } from '../scripts/chromium.js';
+import { launchFacing } from './support/camera.js';
 import { inspector } from './support/inspect.js';
-import { td3Lines, withWrongCheckDigit, writePassportVideo } from './support/passport-image.js';
+import { td3Lines, withWrongCheckDigit } from './support/passport-image.js';
 import { expect, newPhone, PHONE, test } from './support/phone.js';
 import { paidApplication } from './support/server.js';
 import { fillTrip } from './support/wizard.js';
@@ -20,18 +19,8 @@ let browser;
 test.afterEach(() => browser.close());
 
 /** A phone whose camera is pointed at these lines. */
-async function phoneFacing(server, lines, permission = 'allow') {
-  const video = test.info().outputPath('passport.mjpeg');
-  await writePassportVideo(video, lines);
-  browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      '--disable-background-networking',
-      '--use-fake-device-for-media-stream',
-      `--use-fake-ui-for-media-stream=${permission}`,
-      `--use-file-for-fake-video-capture=${video}`,
-    ],
-  });
+async function phoneFacing(server, lines, answer) {
+  browser = await launchFacing(lines, { answer });
   return newPhone(await (await browser.newContext(PHONE)).newPage(), server);
 }
 

@@ -26,8 +26,12 @@ function isFresh(key) {
   }
 }
 
-export function forgetExpired() {
+function forget(isUnwanted) {
   Object.keys(localStorage)
-    .filter((key) => key.startsWith(PREFIX) && !isFresh(key))
+    .filter((key) => key.startsWith(PREFIX) && isUnwanted(key))
     .forEach((key) => localStorage.removeItem(key));
 }
+
+export const forgetExpired = () => forget((key) => !isFresh(key));
+
+export const forgetEverything = () => forget(() => true);

@@ -6,6 +6,7 @@ import { PACE, useInbox, useProblems } from '../api/queries.js';
 import Button from '../components/Button.jsx';
 import Notice, { ErrorNotice } from '../components/Notice.jsx';
 import { useOperator } from '../session/operator.js';
+import { forgetEverything } from '../session/stored.js';
 import { count } from '../text/format.js';
 import Brand from './Brand.jsx';
 
@@ -28,8 +29,11 @@ export default function Shell() {
   const isOnProblems = useMatch('/problems');
   const signOut = useMutation({
     mutationFn: () => post('/logout'),
-    // Loading afresh drops every traveller's details from memory.
-    onSuccess: () => window.location.assign(import.meta.env.BASE_URL),
+    onSuccess() {
+      forgetEverything();
+      // Loading afresh drops every traveller's details from memory.
+      window.location.assign(import.meta.env.BASE_URL);
+    },
   });
 
   return (
