@@ -8,6 +8,7 @@ import { invalid, notFound, RuleError } from './errors.js';
 import * as field from './fields.js';
 import { differingFields, filedDetails, LOCKED_FIELDS } from './governmentForm.js';
 import { advance, notActive } from './lifecycle.js';
+import { changesEndAt } from './schedule.js';
 import { hasErrors } from './sections.js';
 import { canChange, concludeChanges, isActive, withEvent } from './status.js';
 
@@ -123,6 +124,15 @@ export function undoRefusal(application, change, context) {
       'change_in_work',
       'Staff have started on this request, so it cannot be undone.',
     );
+  }
+  const { arrivalDate } = change.before;
+  // That would end the application, with no way to change the date again.
+  if (
+    change.status === 'open' &&
+    arrivalDate &&
+    context.now >= changesEndAt(arrivalDate, context.rules)
+  ) {
+    return new RuleError('restore_invalid', 'The earlier arrival date is too long past.');
   }
   return restoreRefusal(application, change, context);
 }

@@ -127,6 +127,12 @@ test('undo and rejection are refused where they would do harm', () => {
   );
 });
 
+test('an undo may restore a past date, but not one whose time for changes is over', () => {
+  const postponed = change(issued(), 'dates', { arrivalDate: day(23) });
+  assert.equal(undo(postponed, lastChange(postponed), at(5)).arrivalDate, day(2));
+  assert.throws(() => undo(postponed, lastChange(postponed), at(6)), { code: 'restore_invalid' });
+});
+
 test('the group changes within 1 to 6, until cards are issued', () => {
   const add = { add: sampleTraveller(1) };
   assert.equal(change(scheduled(), 'traveller', add).travellers[1].order, 2);

@@ -1,9 +1,14 @@
 // Notices that several screens show.
-import { OFFICIAL_SITE, passportExpiresSoon, staffBackAfterLanding } from '@arrival-card/core';
+import {
+  landingDate,
+  OFFICIAL_SITE,
+  passportExpiresSoon,
+  staffBackAfterLanding,
+} from '@arrival-card/core';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { errorText, formatThaiTime, friendlyName } from '../i18n/format';
+import { errorText, formatDate, formatThaiTime, friendlyName } from '../i18n/format';
 import Notice from './Notice';
 
 export const officialSiteLink = {
@@ -29,6 +34,23 @@ export function OffDutyNotice({ details, context }) {
   if (!backAt) return null;
   const text = t('notice.offDuty', { time: formatThaiTime(backAt) });
   return <Notice tone="warning" icon="bedtime" text={text} actions={[officialSiteLink]} />;
+}
+
+/** A card must show the day of landing. `onFix` takes that day, to make it the arrival date. */
+export function LandingNotice({ details, landsOn = landingDate(details.flightLegs), onFix }) {
+  const { t } = useTranslation();
+  if (!landsOn || landsOn === details.arrivalDate) return null;
+  const date = formatDate(landsOn);
+  const actions = onFix
+    ? [{ label: t('flights.useLandingDate', { date }), onPress: () => onFix(landsOn) }]
+    : [];
+  return (
+    <Notice
+      tone="warning"
+      text={t('flights.landsAnotherDay', { date, arrival: formatDate(details.arrivalDate) })}
+      actions={actions}
+    />
+  );
 }
 
 /** What is worth knowing about these travellers, though none of it blocks. */

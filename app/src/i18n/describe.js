@@ -1,5 +1,11 @@
 // An application's values, in words.
-import { cleanFlightNumber, fullName, INCIDENTAL_FIELDS, isDate } from '@arrival-card/core';
+import {
+  cleanFlightNumber,
+  entryFlightNumber,
+  fullName,
+  INCIDENTAL_FIELDS,
+  isDate,
+} from '@arrival-card/core';
 import i18n from '.';
 import { countryName, formatDate, formatThaiTime } from './format';
 
@@ -13,6 +19,10 @@ export function describeLeg({ flightNumber, origin, destination, scheduledArriva
   const flight = [flightNumber && cleanFlightNumber(flightNumber), route].filter(Boolean).join(' ');
   return scheduledArrival ? `${flight}\n${formatThaiTime(scheduledArrival)}` : flight;
 }
+
+/** Which of several legs goes on the card: without their airports, that is a guess to check. */
+export const describeEntryFlight = (legs) =>
+  `${t('fields.flight')}: ${entryFlightNumber(legs) ?? t('common.none')}`;
 
 // Review also shows a draft's half-typed dates.
 const longDate = (date) => (isDate(date) ? formatDate(date, 'longDate') : date);
@@ -29,7 +39,8 @@ const DESCRIBERS = {
   purpose: (purpose) => t(`purposes.${purpose}`),
   sex: (sex) => t(`sexes.${sex}`),
   type: (type) => t(`stayTypes.${type}`),
-  flightLegs: (legs) => legs.map(describeLeg).join('\n'),
+  flightLegs: (legs) =>
+    [...legs.map(describeLeg), ...(legs.length > 1 ? [describeEntryFlight(legs)] : [])].join('\n'),
 };
 
 export const describeValue = (field, value) =>

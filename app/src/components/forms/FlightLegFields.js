@@ -7,7 +7,7 @@ import {
 } from '@arrival-card/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fieldErrorText } from '../../i18n/format';
+import { fieldErrorText, formatThaiTime } from '../../i18n/format';
 import { Cell, Wrap } from '../../styles/layout';
 import Button from '../Button';
 import CalendarField from '../fields/CalendarField';
@@ -26,7 +26,7 @@ function splitLanding(scheduledArrival) {
 function joinLanding(date, typedTime) {
   const time = cleanText(typedTime)
     .replace('.', ':')
-    .replace(/^([01]\d|2[0-3]|[3-9])(\d\d)$/, '$1:$2');
+    .replace(/^(\d\d?)(\d\d)$/, '$1:$2');
   if (!date && !time) return null;
   return /^\d\d?:\d\d$/.test(time)
     ? `${date ?? ''}T${time.padStart(5, '0')}:00+07:00`
@@ -37,16 +37,21 @@ export default function FlightLegFields({ leg, errors, attempts, arrivalDate, on
   const { t } = useTranslation();
   const [search, setSearch] = useState('idle');
   const landing = splitLanding(leg.scheduledArrival);
+  const [typedTime, setTypedTime] = useState('');
+  const time =
+    joinLanding(landing.date, typedTime) === leg.scheduledArrival ? typedTime : landing.time;
   const typed = leg.flightNumber ?? '';
   const filed = cleanFlightNumber(typed);
   // What the timetable said of one flight says nothing of another.
   const edit = (values) => onChange({ ...leg, ...values, verified: 'unverified' });
   const editNumber = (values) =>
-    edit({
-      ...values,
-      carrierCode: null,
-      ...(leg.verified === 'verified' && { scheduledArrival: null }),
-    });
+    cleanFlightNumber(values.flightNumber) === filed
+      ? onChange({ ...leg, ...values })
+      : edit({
+          ...values,
+          carrierCode: null,
+          ...(leg.verified === 'verified' && { scheduledArrival: null }),
+        });
   const bind = (name) => ({
     name,
     attempts,
@@ -105,12 +110,17 @@ export default function FlightLegFields({ leg, errors, attempts, arrivalDate, on
       <TextField
         {...bind('scheduledArrival')}
         optional
-        value={landing.time}
+        value={time}
         inputMode="numeric"
-        hint={t('flights.timeHint')}
-        onSet={({ scheduledArrival: time }) =>
-          edit({ scheduledArrival: joinLanding(landing.date, time) })
+        hint={
+          leg.scheduledArrival && !errors('scheduledArrival')
+            ? formatThaiTime(leg.scheduledArrival)
+            : t('flights.timeHint')
         }
+        onSet={({ scheduledArrival: text }) => {
+          setTypedTime(text);
+          edit({ scheduledArrival: joinLanding(landing.date, text) });
+        }}
       />
     </>
   );

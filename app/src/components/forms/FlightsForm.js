@@ -6,33 +6,14 @@ import {
   readFlightLegs,
 } from '@arrival-card/core';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../i18n/format';
+import { describeEntryFlight } from '../../i18n/describe';
 import { Column, Divider, Spread } from '../../styles/layout';
 import { TextButton } from '../Button';
 
+import { LandingNotice } from '../CommonNotices';
 import Notice from '../Notice';
 import Text from '../Text';
 import FlightLegFields from './FlightLegFields';
-
-/** Offered as soon as the day is chosen, before any time is typed. */
-function LandingOffer({ legs, form }) {
-  const { t } = useTranslation();
-  const landingDate = entryLeg(legs)?.scheduledArrival?.split('T')[0];
-  if (!landingDate || landingDate === form.values.arrivalDate) return null;
-  const date = formatDate(landingDate);
-  return (
-    <Notice
-      tone="warning"
-      text={t('flights.landsAnotherDay', { date, arrival: formatDate(form.values.arrivalDate) })}
-      actions={[
-        {
-          label: t('flights.useLandingDate', { date }),
-          onPress: () => form.set({ arrivalDate: landingDate }),
-        },
-      ]}
-    />
-  );
-}
 
 export default function FlightsForm({ form }) {
   const { t } = useTranslation();
@@ -40,6 +21,8 @@ export default function FlightsForm({ form }) {
   const legs = flightLegs.length > 0 ? flightLegs : [{}];
   const setLegs = (next) => form.set({ flightLegs: next });
   const read = readFlightLegs(legs);
+  // Known as soon as the day is chosen, before any time is typed.
+  const landsOn = entryLeg(read.value)?.scheduledArrival?.split('T')[0] ?? null;
   return (
     <>
       {legs.map((leg, index) => (
@@ -64,7 +47,14 @@ export default function FlightsForm({ form }) {
           {index < legs.length - 1 && <Divider />}
         </Column>
       ))}
-      <LandingOffer legs={read.value} form={form} />
+      {read.value.length > 1 && (
+        <Notice icon="flight-land" text={describeEntryFlight(read.value)} />
+      )}
+      <LandingNotice
+        details={form.values}
+        landsOn={landsOn}
+        onFix={(date) => form.set({ arrivalDate: date })}
+      />
       {!hasErrors(read.errors) && endsOutsideThailand(read.value) && (
         <Notice tone="warning" text={t('flights.notThai')} />
       )}

@@ -8,12 +8,11 @@ import TextField from '../fields/TextField';
 import Notice from '../Notice';
 
 /** Where a new arrival has passed the departure, offers to move that by as many days. */
-export function DepartureOffer({ form, savedArrivalDate }) {
+function DepartureOffer({ form, saved }) {
   const { t } = useTranslation();
   const { arrivalDate, departureDate } = form.values;
-  if (!savedArrivalDate || !departureDate || departureDate >= arrivalDate) return null;
-  const moved = addDays(departureDate, daysBetween(savedArrivalDate, arrivalDate));
-  if (moved < arrivalDate) return null;
+  if (!saved?.departureDate || !departureDate || departureDate >= arrivalDate) return null;
+  const moved = addDays(saved.departureDate, daysBetween(saved.arrivalDate, arrivalDate));
   const move = {
     label: t('trip.moveDeparture', { date: formatDate(moved) }),
     onPress: () => form.set({ departureDate: moved }),
@@ -21,7 +20,7 @@ export function DepartureOffer({ form, savedArrivalDate }) {
   return <Notice tone="warning" text={t('trip.passesDeparture')} actions={[move]} />;
 }
 
-export function DateFields({ form, savedArrivalDate }) {
+export function DateFields({ form, saved }) {
   const today = useToday();
   const earliestDeparture = form.values.arrivalDate ?? today;
   return (
@@ -33,7 +32,7 @@ export function DateFields({ form, savedArrivalDate }) {
         min={earliestDeparture}
         max={addMonths(earliestDeparture, 120)}
       />
-      <DepartureOffer form={form} savedArrivalDate={savedArrivalDate} />
+      <DepartureOffer form={form} saved={saved} />
     </>
   );
 }

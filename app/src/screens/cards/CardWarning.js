@@ -1,6 +1,7 @@
 import { isActive } from '@arrival-card/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { LandingNotice } from '../../components/CommonNotices';
 import Notice from '../../components/Notice';
 import { selectUnsentChanges } from '../../store/selectors';
 
@@ -14,5 +15,7 @@ export default function CardWarning({ application, card }) {
     : outdated;
   return state ? (
     <Notice tone="warning" title={t(`cards.${state}`)} text={t(`cards.${state}Text`)} />
-  ) : null;
+  ) : (
+    <LandingNotice details={application} />
+  );
 }

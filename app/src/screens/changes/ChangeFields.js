@@ -1,5 +1,7 @@
 import { entryFlightNumber, invalid, hasErrors } from '@arrival-card/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../components/Button';
 import { ErrorNotice } from '../../components/CommonNotices';
 import ChipsField from '../../components/fields/ChipsField';
 import Field from '../../components/fields/Field';
@@ -10,16 +12,22 @@ import { PassportFields, PersonalFields } from '../../components/forms/Traveller
 import { BoardedField, DateFields, PurposeFields } from '../../components/forms/TripForm';
 import ScanButton from '../../components/scan/ScanButton';
 import { Card } from '../../styles/layout';
-import { asksAboutFlight } from './composeRequest';
+import { asksAboutFlight, READY_EDITS } from './composeRequest';
 
 const FLIGHT_ANSWERS = ['same', 'another', 'unsure'];
+const PURPOSE_FIELDS = ['purpose', 'purposeOther', 'boardedCountry'];
 
 function ChangeDates({ form, expected, edit }) {
   const { t } = useTranslation();
   const asks = asksAboutFlight(expected, edit);
+  const another = asks && edit.flightAnswer === 'another';
+  const [expanded, setExpanded] = useState(
+    PURPOSE_FIELDS.some((field) => field in edit) ||
+      (expected.purpose === 'other' && !expected.purposeOther),
+  );
   return (
     <>
-      <DateFields form={form} savedArrivalDate={expected.arrivalDate} />
+      <DateFields form={form} saved={expected} />
       {asks && (
         <ChipsField
           {...form.bind('flightAnswer')}
@@ -29,7 +37,17 @@ function ChangeDates({ form, expected, edit }) {
           names="changes.flightAnswers"
         />
       )}
-      {asks && edit.flightAnswer === 'another' && <FlightsForm form={form} />}
+      {another && <FlightsForm form={form} />}
+      {/* Another flight may leave from another country. */}
+      {expanded || another ? (
+        <PurposeFields form={form} />
+      ) : (
+        <TextButton
+          icon="expand-more"
+          label={t('changes.purposeLink')}
+          onPress={() => setExpanded(true)}
+        />
+      )}
     </>
   );
 }
@@ -41,7 +59,7 @@ function ChangeFlight({ form, expected, edit }) {
       <Field {...form.bind('flightLegs')} label={t('fields.flightLegs')} />
       <FlightsForm form={form} />
       {('arrivalDate' in edit || 'departureDate' in edit) && (
-        <DateFields form={form} savedArrivalDate={expected.arrivalDate} />
+        <DateFields form={form} saved={expected} />
       )}
       <BoardedField form={form} />
     </>
@@ -75,12 +93,11 @@ const FORMS = {
   contact: ContactForm,
 };
 
-/** The wizard's own form for a kind of change. A delay or a removal has nothing to fill in. */
+/** The wizard's own form for a kind of change. Some modes have nothing to fill in. */
 export default function ChangeFields({ target: { kind, mode, part }, ...state }) {
   const { errors } = state.form;
-  if (mode === 'delay' || mode === 'remove')
-    return <ErrorNotice error={hasErrors(errors) && invalid(errors)} />;
-  const Form = { personal: PersonalFields, purpose: PurposeFields }[part] ?? FORMS[kind];
+  if (READY_EDITS[mode]) return <ErrorNotice error={hasErrors(errors) && invalid(errors)} />;
+  const Form = part === 'personal' ? PersonalFields : FORMS[kind];
   return (
     <>
       <Card $gap="lg">

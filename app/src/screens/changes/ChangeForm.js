@@ -1,13 +1,14 @@
 import { canChange, hasErrors } from '@arrival-card/core';
 import { useTranslation } from 'react-i18next';
-import Button, { TextButton } from '../../components/Button';
+import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import { ErrorNotice } from '../../components/CommonNotices';
 import FlowScreen from '../../components/FlowScreen';
 import Notice from '../../components/Notice';
 import withApplication from '../../components/withApplication';
+import showTracker from '../../navigation/showTracker';
 import { confirmWithHaptics } from '../../services/haptics';
-import { colors } from '../../styles/theme';
+
 import ChangeFields from './ChangeFields';
 import { ChangesClosed } from './Changes';
 import Preview from './Preview';
@@ -26,9 +27,7 @@ function ChangeForm({ application, navigation, route: { params: target } }) {
   async function send() {
     if (!(await submit())) return;
     confirmWithHaptics();
-    navigation.reset({
-      routes: [{ name: 'Tabs' }, { name: 'Tracker', params: { id: target.id } }],
-    });
+    showTracker(navigation, target.id);
   }
 
   return (
@@ -50,16 +49,6 @@ function ChangeForm({ application, navigation, route: { params: target } }) {
             <Button kind="glass" label={t('common.back')} onPress={navigation.goBack} />
             <Button label={t('changes.submit')} disabled={!canSubmit} busy={busy} onPress={send} />
           </ButtonRow>
-          {target.kind === 'dates' && !target.mode && !target.part && (
-            <TextButton
-              underline
-              color={colors.white}
-              label={t('changes.purposeLink')}
-              onPress={() =>
-                navigation.push('ChangeForm', { id: target.id, kind: 'dates', part: 'purpose' })
-              }
-            />
-          )}
         </>
       )}
     </FlowScreen>

@@ -8,7 +8,7 @@ import {
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OffDutyNotice, TravellerWarnings } from '../../components/CommonNotices';
+import { LandingNotice, OffDutyNotice, TravellerWarnings } from '../../components/CommonNotices';
 import Notice from '../../components/Notice';
 import Rows from '../../components/Rows';
 import Text, { Heading } from '../../components/Text';
@@ -66,6 +66,7 @@ const PreviewCard = memo(function PreviewCard({ current, next, difference, conte
           {canCancel(current, context) && !canCancel(next, context) && (
             <Notice tone="warning" text={t('changes.endsCancellation')} />
           )}
+          <LandingNotice details={next} />
           {needsFiling(next) && <OffDutyNotice details={next} context={context} />}
           <TravellerWarnings travellers={next.travellers} arrivalDate={next.arrivalDate} />
         </>

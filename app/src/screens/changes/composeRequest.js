@@ -1,6 +1,14 @@
 // From what the traveller has touched to the request that it amounts to. An `edit` holds only the
 // touched fields, so the rest follows the saved details even if they change meanwhile.
-import { addDays, entryFlightNumber, pick, readEdit, SCOPES } from '@arrival-card/core';
+import {
+  addDays,
+  entryFlightNumber,
+  INCIDENTAL_FIELDS,
+  landingDate,
+  pick,
+  readEdit,
+  SCOPES,
+} from '@arrival-card/core';
 import { newTraveller } from '../../store/draft';
 
 /** What a form starts from. `target` is `{ kind, travellerId?, mode? }`. */
@@ -9,15 +17,20 @@ export const savedValues = (details, { kind, travellerId, mode }, newTravellerId
     ? newTraveller(newTravellerId, details.travellers[0])
     : SCOPES[kind].current(details, travellerId);
 
-/** The same flight, delayed past midnight. A departure that it would pass moves with it. */
-export function delayEdit({ arrivalDate, departureDate }) {
-  const later = addDays(arrivalDate, 1);
-  return {
-    arrivalDate: later,
-    flightAnswer: 'same',
-    ...(departureDate === arrivalDate && { departureDate: later }),
-  };
-}
+/** The same flight, landing on another day. A departure that it would pass moves to that day. */
+const sameFlightOn = (date, { departureDate }) => ({
+  arrivalDate: date,
+  flightAnswer: 'same',
+  ...(departureDate && departureDate < date && { departureDate: date }),
+});
+
+/** The modes that need no form, each with the edit that it stands for. */
+export const READY_EDITS = {
+  delay: (details) => sameFlightOn(addDays(details.arrivalDate, 1), details),
+  landing: (details) =>
+    sameFlightOn(landingDate(details.flightLegs) ?? details.arrivalDate, details),
+  remove: () => ({}),
+};
 
 /** A refused request as an edit again, so that nothing needs retyping. */
 export function refusedEdit({ kind, payload }) {
@@ -32,6 +45,15 @@ export const asksAboutFlight = (details, edit) =>
   Boolean(entryFlightNumber(details.flightLegs)) &&
   ((edit.arrivalDate ?? details.arrivalDate) !== details.arrivalDate ||
     edit.flightAnswer === 'another');
+
+/** An edit without what is back at its saved value, or no longer asked. */
+export function tidyEdit(details, saved, edit) {
+  const touched = Object.fromEntries(
+    Object.entries(edit).filter(([field, value]) => value !== undefined && value !== saved[field]),
+  );
+  if (!asksAboutFlight(details, touched)) delete touched.flightAnswer;
+  return Object.keys(touched).every((field) => INCIDENTAL_FIELDS.includes(field)) ? {} : touched;
+}
 
 function touchedFields(details, kind, edit) {
   const touched = pick(

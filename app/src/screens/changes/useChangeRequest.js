@@ -8,7 +8,7 @@ import useTask from '../../hooks/useTask';
 import { submitChange } from '../../store/sagas/outbox';
 import { ruleContext, selectExpected } from '../../store/selectors';
 import { edits, outbox } from '../../store/slices';
-import { composeRequest, delayEdit, refusedEdit, savedValues } from './composeRequest';
+import { composeRequest, READY_EDITS, refusedEdit, savedValues, tidyEdit } from './composeRequest';
 
 export const editKey = ({ id, kind, travellerId, mode, part, mends }) =>
   [id, kind, travellerId, mode, part, mends].filter(Boolean).join(':');
@@ -24,12 +24,13 @@ function tryRequest(application, request, context) {
 
 /**
  * A change form's state. `target` is its route's `{ id, kind, travellerId?, mode?, part?, mends? }`:
- * `mode` is add, remove or delay, `part` narrows the form, and `mends` is a refused request in the outbox.
+ * `mode` is add, remove, delay or landing, `part` narrows the form, and `mends` is a refused request in the outbox.
  */
 export default function useChangeRequest(target) {
   const dispatch = useDispatch();
   const now = useNow();
   const submission = useTask(submitChange);
+  const [submitted, setSubmitted] = useState(null);
   const [newTravellerId] = useState(randomUUID);
   // While its own request is in the outbox, the form must not compare with it.
   const expected = useSelector(
@@ -40,8 +41,8 @@ export default function useChangeRequest(target) {
   const stored = useSelector((state) => state.edits[key]);
   const mended = useSelector((state) => state.outbox[target.mends]);
   const edit =
-    stored ??
-    (mended ? refusedEdit(mended.body) : target.mode === 'delay' ? delayEdit(expected) : {});
+    (submission.busy && submitted) ||
+    (stored ?? (mended ? refusedEdit(mended.body) : (READY_EDITS[target.mode]?.(expected) ?? {})));
   const saved = savedValues(expected, target, newTravellerId);
   const context = ruleContext(expected, now);
   const { values, errors, before, after, request } = composeRequest(expected, target, {
@@ -51,14 +52,12 @@ export default function useChangeRequest(target) {
   });
 
   function store(next) {
-    const touched = Object.entries(next).filter(
-      ([field, value]) => value !== undefined && value !== saved[field],
-    );
+    // What is typed now could not join the request that is on its way.
+    if (submission.busy) return;
+    const touched = tidyEdit(expected, saved, next);
     if (submission.error) submission.clear();
     dispatch(
-      touched.length > 0 || mended
-        ? edits.put({ [key]: Object.fromEntries(touched) })
-        : edits.remove(key),
+      Object.keys(touched).length > 0 || mended ? edits.put({ [key]: touched }) : edits.remove(key),
     );
   }
 
@@ -81,14 +80,13 @@ export default function useChangeRequest(target) {
   async function submit() {
     if (!form.validate() || !next) return false;
     const { travellerId, affects } = next.changes[next.changes.length - 1];
-    const outcome = await submission.run(target.id, request, {
-      travellerId,
-      before,
-      after,
-      affects,
-    });
-    if (!outcome || outcome.error) return false;
+    setSubmitted(edit);
+    const sending = submission.run(target.id, request, { travellerId, before, after, affects });
+    // The outbox has it now. Left behind by a killed app, it would be proposed again later.
     dispatch(edits.remove(key));
+    const outcome = await sending;
+    if (outcome?.error && stored) dispatch(edits.put({ [key]: stored }));
+    if (!outcome || outcome.error) return false;
     if (mended) dispatch(outbox.remove(mended.id));
     return true;
   }

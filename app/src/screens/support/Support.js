@@ -28,6 +28,7 @@ function Support({ application }) {
   const store = useStore();
   const now = useNow();
   const scroll = useRef(null);
+  const showNewest = () => scroll.current?.scrollToEnd({ animated: false });
   useWatching(id, { thread: true });
   useFocusEffect(
     useCallback(() => {
@@ -59,7 +60,8 @@ function Support({ application }) {
         ref={scroll}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => scroll.current.scrollToEnd({ animated: false })}
+        onContentSizeChange={showNewest}
+        onLayout={showNewest}
       >
         <Content>
           {messages.length + unsent.length === 0 && (

@@ -27,7 +27,8 @@ export default function RequestCard({ application, change, context }) {
   const { t } = useTranslation();
   const undo = useTask(undoChange);
   const isOpen = change.status === 'open';
-  const canUndo = isOpen && !undoRefusal(application, change, context);
+  const refusal = isOpen && undoRefusal(application, change, context);
+  const canUndo = isOpen && !refusal;
   return (
     <Card $gap="sm" testID="request">
       <Spread>
@@ -47,7 +48,11 @@ export default function RequestCard({ application, change, context }) {
           {whatHappensNext(t, application, change, { canUndo, ...context })}
         </Text>
       )}
-      <ErrorNotice error={undo.error} />
+      {refusal ? (
+        <Text variant="small">{t(`errors.${refusal.code}`)}</Text>
+      ) : (
+        <ErrorNotice error={undo.error} />
+      )}
     </Card>
   );
 }

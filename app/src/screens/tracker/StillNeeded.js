@@ -6,7 +6,7 @@ import { Heading } from '../../components/Text';
 import { friendlyName } from '../../i18n/format';
 import { Card } from '../../styles/layout';
 
-const PARTS = { traveller: 'personal', dates: 'purpose' };
+const PARTS = { traveller: 'personal' };
 
 /** What the government form still lacks, a row for each form that supplies it. */
 export default function StillNeeded({ details }) {

@@ -27,6 +27,7 @@ import {
 } from '../../store/selectors';
 import { colors } from '../../styles/theme';
 import CancelDialog from './CancelDialog';
+import FlightWarnings from './FlightWarnings';
 import Outcome from './Outcome';
 import Progress from './Progress';
 import RequestCard from './RequestCard';
@@ -51,9 +52,9 @@ function Tracker({ application, navigation }) {
   const open = (screen, params) => () => navigation.navigate(screen, { id, ...params });
   const changeable = canChange(expected, context);
   const requests = [...application.changes].reverse();
-  // The newest request stays on top if it was rejected: the traveller must not miss that.
-  const isNews = (change, index) =>
-    change.status === 'open' || (change.status === 'rejected' && index === 0);
+  // A rejection stays on top until the traveller has made another request since.
+  const isNews = ({ status, closedAt }) =>
+    status === 'open' || (status === 'rejected' && closedAt >= requests[0].createdAt);
   const requestCard = (change) => (
     <RequestCard key={change.id} {...{ application, change, context }} />
   );
@@ -66,6 +67,7 @@ function Tracker({ application, navigation }) {
       {unsent.map((item) => (
         <UnsentRequestCard key={item.id} application={expected} item={item} />
       ))}
+      {changeable && <FlightWarnings details={expected} />}
       {requests.filter(isNews).map(requestCard)}
       {needsFiling(application) && <OffDutyNotice details={application} context={context} />}
       {changeable && hasWrongCard && arrivesWithinADay(expected.arrivalDate, now) && (
@@ -105,7 +107,7 @@ function Tracker({ application, navigation }) {
         <CancelDialog application={application} onClose={() => setCancelling(false)} />
       )}
       {application.testPayment && <Notice icon="science" text={t('notice.testPayment')} />}
-      {requests.filter((change, index) => !isNews(change, index)).map(requestCard)}
+      {requests.filter((change) => !isNews(change)).map(requestCard)}
       <TextButton
         aria-expanded={showsDetails}
         color={colors.white}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { TextButton } from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import RequestSummary from '../../components/changes/RequestSummary';
@@ -9,23 +9,18 @@ import { ErrorNotice } from '../../components/CommonNotices';
 import Confirm from '../../components/Confirm';
 import StatusPill from '../../components/StatusPill';
 import Text from '../../components/Text';
-import { outbox } from '../../store/slices';
+import { deleteRequest } from '../../store/sagas/outbox';
 import { Card, Wrap } from '../../styles/layout';
 
 function formFor({ id, applicationId, body: { kind, travellerId, payload } }) {
   const mode = ['add', 'remove'].find((name) => payload[name]);
-  const part =
-    kind === 'dates' &&
-    ['purpose', 'purposeOther', 'boardedCountry'].some((field) => field in payload)
-      ? 'purpose'
-      : undefined;
-  return { id: applicationId, kind, travellerId, mode, part, mends: id };
+  return { id: applicationId, kind, travellerId, mode, mends: id };
 }
 
 /** A request in the outbox: waiting for a connection, or refused and kept for mending. */
 export default function UnsentRequestCard({ application, item }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const [deleting, setDeleting] = useState(false);
   const onItsWay = useSelector(({ session }) => session.online && session.sending === item.id);
@@ -62,7 +57,7 @@ export default function UnsentRequestCard({ application, item }) {
           text={t('common.cannotUndo')}
           label={t('common.delete')}
           onClose={() => setDeleting(false)}
-          onConfirm={() => dispatch(outbox.remove(item.id))}
+          onConfirm={() => store.attempt(deleteRequest, item)}
         />
       )}
     </Card>

@@ -114,7 +114,7 @@ export default function PaymentCard({ draft, details, update, ready, back }) {
           />
         </ButtonRow>
       </Column>
-      <PaymentSheet />
+      <PaymentSheet busy={checkout.busy} />
     </>
   );
 }

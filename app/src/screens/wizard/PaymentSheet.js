@@ -4,6 +4,7 @@ import Button, { TextButton } from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import ChipsField from '../../components/fields/ChipsField';
 import Notice from '../../components/Notice';
+import Placeholder from '../../components/Placeholder';
 import Text from '../../components/Text';
 import { formatPrice } from '../../i18n/format';
 import { setPaymentSheet } from '../../services/payment';
@@ -11,7 +12,7 @@ import { setPaymentSheet } from '../../services/payment';
 const METHODS = ['wallet', 'card'];
 
 /** The sheet behind `pay(quote)` for the test gateway. It has no field for a card number. */
-export default function PaymentSheet() {
+export default function PaymentSheet({ busy }) {
   const { t } = useTranslation();
   const [request, setRequest] = useState(null);
   const [method, setMethod] = useState(METHODS[0]);
@@ -19,7 +20,15 @@ export default function PaymentSheet() {
     () => setPaymentSheet((quote) => new Promise((resolve) => setRequest({ quote, resolve }))),
     [],
   );
-  if (!request) return null;
+  // It keeps covering Review until the gateway answers, so that nothing is edited meanwhile.
+  if (!request)
+    return (
+      busy && (
+        <Dialog sheet title={t('status.paying')} onClose={() => {}}>
+          <Placeholder lines={2} />
+        </Dialog>
+      )
+    );
 
   function answer(token) {
     request.resolve(token && { method, token });

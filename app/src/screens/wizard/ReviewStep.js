@@ -1,7 +1,7 @@
 import { readDetails } from '@arrival-card/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { TravellerWarnings } from '../../components/CommonNotices';
+import { LandingNotice, TravellerWarnings } from '../../components/CommonNotices';
 import DetailGroups from '../../components/DetailGroups';
 import Notice from '../../components/Notice';
 import { incompleteSteps } from '../../store/draft';
@@ -24,6 +24,7 @@ export default function ReviewStep({ draft, update, today, back, goTo }) {
     <>
       <Notice text={t('review.check')} />
       <DetailGroups details={details} onEdit={edit} />
+      <LandingNotice details={details} onFix={(arrivalDate) => update({ arrivalDate })} />
       <TravellerWarnings travellers={details.travellers} arrivalDate={details.arrivalDate} />
       {incomplete.length > 0 && <Notice tone="error" text={t('errors.invalid')} actions={fixes} />}
       <PaymentCard {...{ draft, details, update, back }} ready={incomplete.length === 0} />

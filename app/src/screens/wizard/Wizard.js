@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import FlowScreen from '../../components/FlowScreen';
 import useDraft from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useNow';
+import showTracker from '../../navigation/showTracker';
 import { incompleteSteps, STEPS } from '../../store/draft';
 import ConfirmingPayment from './ConfirmingPayment';
 import { AccommodationStep, ContactStep, FlightsStep, TripStep } from './formSteps';
@@ -27,7 +28,7 @@ export default function Wizard({ navigation, route }) {
   const today = useToday();
   const paid = useSelector((state) => id in state.applications);
   useEffect(() => {
-    if (paid) navigation.replace('Tracker', { id });
+    if (paid) showTracker(navigation, id);
   }, [paid, navigation, id]);
   if (paid || draft.paymentIntentId) return <ConfirmingPayment />;
 

@@ -1,5 +1,11 @@
 // The steps that are one form each.
-import { readAccommodation, readFlightLegs, readTrip } from '@arrival-card/core';
+import {
+  landingDate,
+  readAccommodation,
+  readFlightLegs,
+  readTrip,
+  withoutTimes,
+} from '@arrival-card/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/Button';
@@ -21,7 +27,15 @@ function useStep({ draft, update, next, back }, { errors, values = draft, onChan
 
 export function TripStep(step) {
   const { t } = useTranslation();
-  const { form, body } = useStep(step, { errors: readTrip(step.draft, step).errors });
+  const { form, body } = useStep(step, {
+    errors: readTrip(step.draft, step).errors,
+    onChange(values) {
+      const { flightLegs } = step.draft;
+      // A landing time belongs to the date that it was given for.
+      const stale = values.arrivalDate && values.arrivalDate !== landingDate(flightLegs);
+      step.update(stale ? { ...values, flightLegs: withoutTimes(flightLegs) } : values);
+    },
+  });
   return (
     <StepBody {...body}>
       <Heading>{t('trip.title')}</Heading>

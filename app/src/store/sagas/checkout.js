@@ -34,12 +34,13 @@ function* finishCheckout(draft) {
 
 export function* checkOut(id, quote) {
   yield put(drafts.patch({ id, paymentFailure: null, speed: quote.speed }));
+  const reviewed = yield select((state) => state.drafts[id]);
   const { result, paymentIntentId } = yield call(pay, quote);
   if (result !== 'success') {
     yield put(drafts.patch({ id, paymentFailure: { code: `payment_${result}` } }));
     return;
   }
-  yield put(drafts.patch({ id, paymentIntentId }));
+  yield put(drafts.put({ [id]: { ...reviewed, paymentIntentId } }));
   yield* untilSaved((state) => state.drafts[id]?.paymentIntentId === paymentIntentId);
   yield put(syncRequested());
 }

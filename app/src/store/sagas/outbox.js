@@ -1,3 +1,4 @@
+import { SCOPES } from '@arrival-card/core';
 import { randomUUID } from 'expo-crypto';
 import { call, delay, put, race, select, take } from 'redux-saga/effects';
 import * as api from '../../services/api';
@@ -47,7 +48,28 @@ export function* retry(id) {
   yield put(syncRequested());
 }
 
-function* deliver({ id, type, applicationId, body }) {
+/**
+ * Later requests about the same thing were made on top of this one. Sent without it, they would mix
+ * old and new details, so they wait for the traveller to look at them again.
+ */
+function* holdFollowers(item) {
+  const follows = (other) =>
+    other.order > item.order &&
+    other.applicationId === item.applicationId &&
+    other.travellerId === item.travellerId &&
+    SCOPES[other.body.kind] === SCOPES[item.body.kind];
+  for (const { id } of (yield select(selectOutbox)).filter(follows)) {
+    yield put(outbox.patch({ id, failure: { code: 'invalid', refused: true } }));
+  }
+}
+
+export function* deleteRequest(item) {
+  if (!item.failure?.refused) yield* holdFollowers(item);
+  yield put(outbox.remove(item.id));
+}
+
+function* deliver(item) {
+  const { id, type, applicationId, body } = item;
   yield put(session.set({ sending: id }));
   try {
     const answer = yield call(api.post, `/applications/${applicationId}/${PATHS[type]}`, body);
@@ -58,6 +80,7 @@ function* deliver({ id, type, applicationId, body }) {
     yield put(outbox.patch({ id, failure: failure.code === 'offline' ? null : failure }));
     // Nothing may overtake an item that can still go through.
     if (!failure.refused) throw failure;
+    if (type === 'change' && failure.code !== 'no_change') yield* holdFollowers(item);
   } finally {
     yield put(session.set({ sending: null }));
   }
