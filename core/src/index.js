@@ -13,6 +13,7 @@ export * from './governmentForm.js';
 export * from './languages.js';
 export * from './lifecycle.js';
 export * from './mrz.js';
+export * from './price.js';
 export * from './provinces.js';
 export * from './schedule.js';
 export * from './sections.js';

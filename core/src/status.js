@@ -18,6 +18,9 @@ export const needsFiling = (application) =>
   isActive(application) &&
   (application.status !== 'completed' || outdatedCards(application).length > 0);
 
+export const isBeingReplaced = (application) =>
+  isActive(application) && outdatedCards(application).length > 0;
+
 export const isWorkDue = (application, context) =>
   isWindowOpen(application.arrivalDate, context) && needsFiling(application);
 

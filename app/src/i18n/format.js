@@ -1,4 +1,4 @@
-import { isRightToLeft, MINUTE, NO_SURNAME } from '@arrival-card/core';
+import { isRightToLeft, MINUTE, NO_SURNAME, priceIn } from '@arrival-card/core';
 import moment from 'moment';
 import i18n, { languageData } from '.';
 
@@ -52,13 +52,7 @@ export function formatCountdown(milliseconds) {
     .join(' ');
 }
 
-export const formatPrice = ({ priceMinor, currency, exponent }) =>
-  new Intl.NumberFormat(`${i18n.language}-u-nu-latn`, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: exponent,
-    maximumFractionDigits: exponent,
-  }).format(priceMinor / 10 ** exponent);
+export const formatPrice = (price) => priceIn(`${i18n.language}-u-nu-latn`, price);
 
 export const countryName = (code, language) =>
   languageData(language).countries[code] ??

@@ -44,9 +44,7 @@ export const sessionSlice = createSlice({
   initialState: {
     ready: false,
     startFailed: false,
-    synced: false,
     stuck: false,
-    downloadFailed: false,
     online: true,
     saveFailed: false,
     unreadable: 0,

@@ -1,4 +1,4 @@
-import { fullName, isOutdated, issuedCardOf, isActive, OFFICIAL_SITE } from '#core';
+import { fullName, isOutdated, issuedCardOf, isActive, OFFICIAL_SITE, priceIn } from '#core';
 import { translator } from '../translations.js';
 
 // Thai would otherwise count years in the Buddhist era.
@@ -8,14 +8,6 @@ const formatDate = (language, date) =>
     calendar: 'gregory',
     timeZone: 'UTC',
   }).format(Date.parse(date.slice(0, 10)));
-
-const formatPrice = (language, { priceMinor, currency, exponent }) =>
-  new Intl.NumberFormat(language, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: exponent,
-    maximumFractionDigits: exponent,
-  }).format(priceMinor / 10 ** exponent);
 
 const namesOf = (travellers) => travellers.map(fullName).join(', ');
 
@@ -100,7 +92,7 @@ export function composeEmail(application, content, { language, supportEmail }) {
   const facts = {
     reference: application.reference,
     arrival: date(application.arrivalDate),
-    price: formatPrice(language, application),
+    price: priceIn(language, application),
   };
   const say = (key, values) => t(`email.${key}`, { ...facts, ...values });
   const letter = { application, say, date, supportEmail };

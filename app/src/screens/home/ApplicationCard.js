@@ -1,4 +1,4 @@
-import { canChange, isActive } from '@arrival-card/core';
+import { canChange, isActive, isBeingReplaced } from '@arrival-card/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import TripCard from './TripCard';
 function shownStatus(application, unsent) {
   if (unsent.length > 0)
     return unsent.some(({ failure }) => failure?.refused) ? 'refused' : 'waiting';
-  if (isActive(application) && application.cards.some((card) => card.outdated)) return 'replacing';
+  if (isBeingReplaced(application)) return 'replacing';
   return application.correctionPending ? 'pending' : application.status;
 }
 

@@ -1,4 +1,4 @@
-import { isActive } from '@arrival-card/core';
+import { isBeingReplaced } from '@arrival-card/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import StatusPill from '../../components/StatusPill';
@@ -15,9 +15,8 @@ const stretched = { alignItems: 'stretch' };
 
 export default function Progress({ application, now }) {
   const { t } = useTranslation();
-  const { scheduledFilingAt, cards } = application;
-  const status =
-    isActive(application) && cards.some((card) => card.outdated) ? 'replacing' : application.status;
+  const { scheduledFilingAt } = application;
+  const status = isBeingReplaced(application) ? 'replacing' : application.status;
   useAnnouncement(t(`status.${status}`));
   const stages = timelineStages(application);
   function detail({ kind, state, event }) {

@@ -22,7 +22,6 @@ export function* storeCards() {
       failed = true;
     }
   }
-  yield put(session.set({ downloadFailed: failed }));
   // An application that could not be read may own those files.
   if (failed || current.unreadable > 0 || replaced.length === 0) return;
   for (const id of replaced) yield call(removeCardFiles, id);

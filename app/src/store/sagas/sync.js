@@ -131,10 +131,10 @@ export function* keepInSync() {
       const wanted = everything;
       yield fork(announce, yield* syncOnce(wanted));
       if (wanted) everything = false;
-      yield put(session.set({ syncError: null, synced: true }));
+      yield put(session.set({ syncError: null }));
       yield put(downloads, true);
     } catch (error) {
-      yield put(session.set({ syncError: error.code ?? 'unknown', synced: true }));
+      yield put(session.set({ syncError: error.code ?? 'unknown' }));
       yield* recover(error);
     }
     const { watching, syncError, stuck, online } = yield select((state) => state.session);
